@@ -1,0 +1,4 @@
+/** Resolves once no other copy of the app can write. A phone runs only one. */
+export async function becomeSoleInstance(
+  _onWaiting: () => void
+): Promise<void> {}

@@ -1,0 +1,47 @@
+import { useContext, useEffect, type ReactNode } from 'react';
+import { toast, Toaster } from 'sonner-native';
+import { fontFaces } from '../config/tokens';
+import { useCurtain, useCurtainClosed } from '../lib/curtain';
+import { explainFailure } from '../lib/failure';
+import { i18next } from '../lib/i18n';
+import { SchemeContext, usePalette } from './theme';
+
+export function showToast(message: string): void {
+  if (!useCurtain.getState().closed) toast.success(message);
+}
+
+/** For a failed write where no form is open to show the reason. */
+export function showFailure(error: unknown): void {
+  if (useCurtain.getState().closed) return;
+  toast.error(explainFailure(error, i18next.t), { duration: 6000 });
+}
+
+export function ToastHost(): ReactNode {
+  const scheme = useContext(SchemeContext);
+  const palette = usePalette();
+  const closed = useCurtainClosed();
+  useEffect(() => {
+    if (closed) toast.dismiss();
+  }, [closed]);
+  if (closed) return null;
+  return (
+    <Toaster
+      theme={scheme}
+      duration={2000}
+      visibleToasts={1}
+      offset={64}
+      toastOptions={{
+        style: {
+          backgroundColor: palette.surface,
+          borderColor: palette.hairline,
+          borderWidth: 1,
+        },
+        titleStyle: {
+          color: palette.ink,
+          fontFamily: fontFaces.strong,
+          fontWeight: 'normal',
+        },
+      }}
+    />
+  );
+}
