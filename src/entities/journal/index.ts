@@ -1,0 +1,31 @@
+// The store and its views. Pure rules are imported from `lib/` directly.
+export type {
+  Journal,
+  MomentEdit,
+  MomentFields,
+  NewMoment,
+} from './model/journal';
+export type { JournalState } from './model/ledger';
+export {
+  journal,
+  useJournal,
+  useMoment,
+  usePeopleList,
+  useWeekMoments,
+  useWeekReady,
+} from './model/this-journal';
+export { useCurrentWeekKey, useToday } from './model/use-current-week';
+export { useMediaUri } from './model/use-media-uri';
+export type { EntryChange, JournalView } from './model/view';
+export { DamageNotice } from './ui/damage-notice';
+export {
+  KIND_ICONS,
+  MARKER_ICONS,
+  MOOD_ICONS,
+  WEATHER_ICONS,
+} from './ui/icons';
+export { MarkerBadge } from './ui/marker-badge';
+export { MediaThumbnail } from './ui/media-thumbnail';
+export { MomentCard } from './ui/moment-card';
+export { MomentContext } from './ui/moment-context';
+export { StoryCard } from './ui/story-card';

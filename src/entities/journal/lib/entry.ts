@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import {
+  momentSchema,
+  personSchema,
+  storySchema,
+  type Moment,
+  type Person,
+  type WeekStory,
+} from './schemas';
+
+export interface Records {
+  moment: Moment;
+  person: Person;
+  story: WeekStory;
+}
+export type Kind = keyof Records;
+
+/** A record as stored: with what this device knows about sending it. */
+export interface EntryOf<K extends Kind> {
+  kind: K;
+  record: Records[K];
+  /** Changed here since the database last acknowledged it. */
+  unsent: boolean;
+  /** The database's revision of the last version synced. */
+  rev?: string;
+  /** That version, kept while `unsent` so that fields can be merged. */
+  base?: Records[K];
+  /** Counts moves between shards; of two copies on disk, the higher is real. */
+  moves?: number;
+}
+export type Entry = { [K in Kind]: EntryOf<K> }[Kind];
+
+const entrySchemaOf = <K extends Kind, R extends z.ZodType>(
+  kind: K,
+  record: R
+) =>
+  z.object({
+    kind: z.literal(kind),
+    record,
+    unsent: z.boolean(),
+    rev: z.string().optional(),
+    base: record.optional(),
+    moves: z.int().optional(),
+  });
+
+export const entrySchema: z.ZodType<Entry> = z.discriminatedUnion('kind', [
+  entrySchemaOf('moment', momentSchema),
+  entrySchemaOf('person', personSchema),
+  entrySchemaOf('story', storySchema),
+]);
+
+/** `moment:<id>`, `person:<id>` or `story:<weekKey>`. */
+export function entryKey({
+  kind,
+  record,
+}: Pick<Entry, 'kind' | 'record'>): string {
+  return `${kind}:${'id' in record ? record.id : record.weekKey}`;
+}
+
+export interface Author {
+  deviceId: string;
+  now: number;
+}
+
+/** Later than the previous stamp even when this device's clock is behind. */
+export function stampAfter(previous: string | undefined, now: number): string {
+  const earliest = previous ? Date.parse(previous) + 1 : now;
+  return new Date(Math.max(now, earliest)).toISOString();
+}
+
+/** The entry for a change made on this device: stamped, and marked unsent. */
+export function localChange<K extends Kind>(
+  kind: K,
+  previous: EntryOf<K> | undefined,
+  record: Records[K],
+  { deviceId, now }: Author
+): EntryOf<K> {
+  const base = previous?.unsent ? previous.base : previous?.record;
+  const isTombstone = 'deleted' in record && record.deleted;
+  return {
+    kind,
+    record: {
+      ...record,
+      updatedAt: stampAfter(previous?.record.updatedAt, now),
+      updatedBy: deviceId,
+    },
+    unsent: true,
+    rev: previous?.rev,
+    base: isTombstone ? undefined : base,
+  };
+}

@@ -1,0 +1,60 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import isoWeek from 'dayjs/plugin/isoWeek';
+import utc from 'dayjs/plugin/utc';
+
+dayjs.extend(isoWeek);
+dayjs.extend(utc);
+
+export type WeekStart = 'mon' | 'sun';
+
+/** An instant as this device's local time, with its offset. */
+export function localTimestamp(instant: number | Date = Date.now()): string {
+  return dayjs(instant).format('YYYY-MM-DDTHH:mm:ss.SSSZ');
+}
+
+/** The `YYYY-MM-DD` on which it was captured, wherever it is read. */
+export function dayOf(createdAt: string): string {
+  return createdAt.slice(0, 10);
+}
+
+/** The date and time that the clock showed, for formatting. Takes a day too. */
+export function wallClock(createdAt: string): Dayjs {
+  return dayjs.utc(createdAt.slice(0, 19));
+}
+
+// Loading asks about every moment, but ten years hold only 3,650 days.
+const knownKeys = {
+  mon: new Map<string, string>(),
+  sun: new Map<string, string>(),
+};
+
+/** `YYYY-Www`: the ISO week of the local date, a day on for Sunday weeks. */
+export function weekKeyOf(createdAt: string, weekStart: WeekStart): string {
+  const day = dayOf(createdAt);
+  let key = knownKeys[weekStart].get(day);
+  if (key === undefined) {
+    const date = dayjs.utc(day).add(weekStart === 'sun' ? 1 : 0, 'day');
+    const year = String(date.isoWeekYear()).padStart(4, '0');
+    key = `${year}-W${String(date.isoWeek()).padStart(2, '0')}`;
+    knownKeys[weekStart].set(day, key);
+  }
+  return key;
+}
+
+export function firstDayOf(weekKey: string, weekStart: WeekStart): Dayjs {
+  return dayjs
+    .utc(`${weekKey.slice(0, 4)}-01-04`)
+    .startOf('isoWeek')
+    .add(Number(weekKey.slice(6)) - 1, 'week')
+    .subtract(weekStart === 'sun' ? 1 : 0, 'day');
+}
+
+export function addWeeks(weekKey: string, count: number): string {
+  const monday = firstDayOf(weekKey, 'mon').add(count, 'week');
+  return weekKeyOf(monday.format('YYYY-MM-DD'), 'mon');
+}
+
+/** False for malformed keys, and for week 53 of a year that has 52. */
+export function isWeekKey(text: string): boolean {
+  return /^\d{4}-W\d\d$/.test(text) && addWeeks(text, 0) === text;
+}

@@ -1,0 +1,220 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { MediaFiles } from '@/shared/device/media-files.types';
+import type { KeyValueStorage } from '@/shared/device/storage.types';
+import { createTaskQueue, yieldToScreen } from '@/shared/lib/task-queue';
+import {
+  entryKey,
+  entrySchema,
+  type Author,
+  type Entry,
+  type EntryOf,
+  type Kind,
+} from '../lib/entry';
+import type { Person } from '../lib/schemas';
+import {
+  addWeeks,
+  localTimestamp,
+  weekKeyOf,
+  type WeekStart,
+} from '../lib/week';
+import { PEOPLE_GROUP, Shards } from './shards';
+import {
+  emptyView,
+  viewAfter,
+  type EntryChange,
+  type JournalView,
+} from './view';
+
+/** How long loading may hold the thread before taps and frames get a turn. */
+const LOAD_SLICE_MS = 6;
+
+export interface JournalState extends JournalView {
+  /** Until this is true, only weeks passed to `loadWeek` are complete. */
+  loaded: boolean;
+  /** Week keys, or `people`, with a stored value that could not be read. */
+  damaged: readonly string[];
+}
+
+export interface JournalPorts {
+  storage: KeyValueStorage;
+  files: Pick<MediaFiles, 'remove'>;
+  newId: () => string;
+  now: () => number;
+}
+
+/** Loads the journal, and is the one path by which anything is written to it. */
+export class Ledger {
+  readonly store: StoreApi<JournalState> = createStore<JournalState>(() => ({
+    ...emptyView('mon'),
+    loaded: false,
+    damaged: [],
+  }));
+
+  private readonly shards: Shards;
+  private readonly enqueue = createTaskQueue();
+  private readonly listeners = new Set<(changes: EntryChange[]) => void>();
+  private readonly storedPeople = new Map<string, Person>();
+  /** Runs ahead of the store while older weeks load, to spare the screens. */
+  private view: JournalView = emptyView('mon');
+  private changes: EntryChange[] = [];
+  private deviceId: string | null = null;
+  private loading: Promise<void> | undefined;
+
+  constructor(protected readonly ports: JournalPorts) {
+    this.shards = new Shards(ports.storage, (entry, previous) => {
+      if (entry.kind === 'person') {
+        this.storedPeople.set(entry.record.id, entry.record);
+      }
+      this.changes.push({ entry, previous });
+    });
+  }
+
+  /** Reads the people and this week: enough to show the first screen. */
+  async open(options: {
+    weekStart: WeekStart;
+    deviceId: string;
+  }): Promise<void> {
+    this.setWeekStart(options.weekStart);
+    await this.enqueue(() => this.shards.discover());
+    this.deviceId = options.deviceId;
+    await this.loadWeek(
+      weekKeyOf(localTimestamp(this.ports.now()), options.weekStart)
+    );
+  }
+
+  /** Brings in one week ahead of the others. */
+  loadWeek(weekKey: string): Promise<void> {
+    const groups = [PEOPLE_GROUP, weekKey];
+    if (this.view.weekStart === 'sun') groups.push(addWeeks(weekKey, -1));
+    return this.whileOpen(async () => {
+      await this.shards.load(groups);
+      this.publish();
+    });
+  }
+
+  /** Reads every other week, once. Saves go ahead between its slices. */
+  loadAll(): Promise<void> {
+    this.loading ??= this.loadRemainingWeeks().catch((error: unknown) => {
+      this.loading = undefined;
+      throw error;
+    });
+    return this.loading;
+  }
+
+  setWeekStart(weekStart: WeekStart): void {
+    if (weekStart === this.view.weekStart) return;
+    this.view = emptyView(weekStart);
+    this.changes = this.shards.all().map((entry) => ({ entry }));
+    this.publish();
+  }
+
+  /** Tombstones included. `id` is the week key for a story. */
+  entry<K extends Kind>(kind: K, id: string): EntryOf<K> | undefined {
+    return this.shards.get(`${kind}:${id}`) as EntryOf<K> | undefined;
+  }
+
+  /** Everything read so far, tombstones included. */
+  entries(): Entry[] {
+    return this.shards.all();
+  }
+
+  author(): Author {
+    return { deviceId: this.deviceId ?? '', now: this.ports.now() };
+  }
+
+  /** Hears of every write once it is on disk, and nothing of loading. */
+  onCommit(listener: (changes: EntryChange[]) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /**
+   * Writes the entries that `decide` returns; nothing else is written between
+   * its reading and their landing. Await `loadAll` first if it reads moments.
+   * A failure may leave some weeks written, each of them whole.
+   */
+  commit(decide: () => Entry[]): Promise<void> {
+    return this.whileOpen(async () => {
+      const entries = decide();
+      // One unreadable entry would make its whole shard unreadable.
+      for (const entry of entries) entrySchema.parse(entry);
+      const latest = new Map(entries.map((entry) => [entryKey(entry), entry]));
+      const before = [...latest.keys()].map(
+        (key) => [key, this.shards.get(key)] as const
+      );
+      try {
+        await this.shards.write([...latest.values()]);
+      } finally {
+        const written = before.flatMap(([key, previous]) => {
+          const entry = this.shards.get(key);
+          return entry && entry !== previous ? [{ entry, previous }] : [];
+        });
+        await this.finishCommit(written);
+      }
+    });
+  }
+
+  private async finishCommit(written: EntryChange[]): Promise<void> {
+    this.publish();
+    if (written.length === 0) return;
+    for (const listener of this.listeners) listener(written);
+    // A file that will not go now is swept at a later launch.
+    await Promise.allSettled(
+      written
+        .flatMap(filesDroppedBy)
+        .map((path) => this.ports.files.remove(path))
+    );
+  }
+
+  private whileOpen(task: () => Promise<void>): Promise<void> {
+    return this.enqueue(async () => {
+      // Without the list of keys, a write could land on top of a stored week.
+      if (this.deviceId === null) throw new Error('The journal is not open');
+      await task();
+    });
+  }
+
+  private async loadRemainingWeeks(): Promise<void> {
+    await this.whileOpen(async () => undefined);
+    let sliceStart = Date.now();
+    for (const group of this.shards.unreadGroups()) {
+      await this.enqueue(async () => {
+        await this.shards.load([group]);
+        this.absorbChanges();
+      });
+      if (Date.now() - sliceStart > LOAD_SLICE_MS) {
+        await yieldToScreen();
+        sliceStart = Date.now();
+      }
+    }
+    await this.enqueue(() => this.shards.dropStaleCopies());
+    this.publish(true);
+  }
+
+  private absorbChanges(): void {
+    this.view = viewAfter(this.view, this.changes, () => [
+      ...this.storedPeople.values(),
+    ]);
+    this.changes = [];
+  }
+
+  private publish(finishedLoading = false): void {
+    this.absorbChanges();
+    this.store.setState(({ loaded, damaged }) => ({
+      ...this.view,
+      loaded: loaded || finishedLoading,
+      damaged:
+        damaged.length === this.shards.damaged.size
+          ? damaged
+          : [...this.shards.damaged],
+    }));
+  }
+}
+
+function filesDroppedBy({ entry, previous }: EntryChange): string[] {
+  if (entry.kind !== 'moment' || previous?.kind !== 'moment') return [];
+  const kept = new Set(entry.record.media.map(({ localPath }) => localPath));
+  return previous.record.media
+    .map(({ localPath }) => localPath)
+    .filter((path) => !kept.has(path));
+}

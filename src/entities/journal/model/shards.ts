@@ -1,0 +1,227 @@
+import { z } from 'zod';
+import type { KeyValueStorage } from '@/shared/device/storage.types';
+import { Failure } from '@/shared/lib/failure';
+import {
+  decodeValue,
+  encodeValue,
+  MAX_VALUE_CHARS,
+} from '@/shared/lib/stored-value';
+import { entryKey, entrySchema, type Entry } from '../lib/entry';
+import { weekKeyOf } from '../lib/week';
+
+export const PEOPLE_GROUP = 'people';
+const SHARD_KEY = /^journal\/([\w-]+)\/(\d+)$/;
+/** New entries start another shard past this, which keeps every save small. */
+const FULL_CHARS = 64_000;
+const ENVELOPE_CHARS = 100;
+
+const shardSchema = z.array(entrySchema);
+
+interface Shard {
+  key: string;
+  group: string;
+  entries: Map<string, Entry>;
+  chars: number;
+  /** Its value on disk still holds a copy of an entry that has moved away. */
+  stale: boolean;
+}
+
+interface Group {
+  /** Every key in use, damaged ones too, so that none is written over. */
+  keys: Set<string>;
+  /** Null until the group has been read. */
+  shards: Shard[] | null;
+}
+
+export type OnEntry = (entry: Entry, previous: Entry | undefined) => void;
+
+/** Weeks on disk always start on Monday, so a change of setting moves none. */
+export function groupOf(entry: Entry): string {
+  if (entry.kind === 'person') return PEOPLE_GROUP;
+  return entry.kind === 'story'
+    ? entry.record.weekKey
+    : weekKeyOf(entry.record.createdAt, 'mon');
+}
+
+const charsOf = (entry: Entry | undefined): number =>
+  entry ? JSON.stringify(entry).length + 1 : 0;
+
+function supersedes(copy: Entry, other: Entry): boolean {
+  const lead = (copy.moves ?? 0) - (other.moves ?? 0);
+  return lead === 0 ? copy.record.updatedAt > other.record.updatedAt : lead > 0;
+}
+
+/**
+ * The journal on disk, under `journal/<week or people>/<part>`. Memory changes
+ * only after the disk has. Calls must not overlap.
+ */
+export class Shards {
+  /** Groups with a value that could not be read. */
+  readonly damaged = new Set<string>();
+  private readonly groups = new Map<string, Group>();
+  private readonly homes = new Map<string, Shard>();
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly onEntry: OnEntry
+  ) {}
+
+  get(key: string): Entry | undefined {
+    return this.homes.get(key)?.entries.get(key);
+  }
+
+  all(): Entry[] {
+    return this.loadedShards().flatMap((shard) => [...shard.entries.values()]);
+  }
+
+  async discover(): Promise<void> {
+    for (const key of await this.storage.keys()) {
+      const name = SHARD_KEY.exec(key)?.[1];
+      if (name) this.group(name).keys.add(key);
+    }
+  }
+
+  /** Newest first. */
+  unreadGroups(): string[] {
+    const unread = [...this.groups].filter(([, group]) => !group.shards);
+    return unread
+      .map(([name]) => name)
+      .sort()
+      .reverse();
+  }
+
+  async load(names: Iterable<string>): Promise<void> {
+    await Promise.all([...new Set(names)].map((name) => this.loadGroup(name)));
+  }
+
+  async write(entries: Entry[]): Promise<void> {
+    await this.load(entries.map(groupOf));
+    const plan = new Map<Shard, { puts: Entry[]; chars: number }>();
+    const charsIn = (shard: Shard): number =>
+      plan.get(shard)?.chars ?? shard.chars;
+
+    for (const entry of entries) {
+      const key = entryKey(entry);
+      const home = this.homes.get(key);
+      const previous = this.get(key);
+      const chars = charsOf(entry) + ENVELOPE_CHARS;
+      if (chars > MAX_VALUE_CHARS) throw new Failure('common.tooLarge');
+
+      const growth = chars - charsOf(previous);
+      const stays =
+        home?.group === groupOf(entry) &&
+        charsIn(home) + growth <= MAX_VALUE_CHARS;
+      const shard = stays
+        ? home
+        : this.shardWithRoom(groupOf(entry), (candidate) => {
+            const used = charsIn(candidate);
+            return used === 0 || used + chars <= FULL_CHARS;
+          });
+      const moves =
+        home && !stays ? (previous?.moves ?? 0) + 1 : previous?.moves;
+      const puts = plan.get(shard)?.puts ?? [];
+      puts.push({ ...entry, moves });
+      plan.set(shard, {
+        puts,
+        chars: charsIn(shard) + (stays ? growth : chars),
+      });
+    }
+
+    // People go first, so that no moment on disk names someone who is not.
+    const isPeople = (shard: Shard): number =>
+      Number(shard.group === PEOPLE_GROUP);
+    const ordered = [...plan].sort(([a], [b]) => isPeople(b) - isPeople(a));
+    for (const [shard, { puts }] of ordered) await this.save(shard, puts);
+    if (entries.some((entry) => this.get(entryKey(entry))?.moves)) {
+      await this.dropStaleCopies();
+    }
+  }
+
+  /** The second half of a move. Until it succeeds, `moves` picks the copy. */
+  async dropStaleCopies(): Promise<void> {
+    for (const shard of this.loadedShards().filter(({ stale }) => stale)) {
+      await this.save(shard, []).catch(() => undefined);
+    }
+  }
+
+  private loadedShards(): Shard[] {
+    return [...this.groups.values()].flatMap(({ shards }) => shards ?? []);
+  }
+
+  private group(name: string): Group {
+    const group = this.groups.get(name) ?? { keys: new Set(), shards: null };
+    this.groups.set(name, group);
+    return group;
+  }
+
+  private async loadGroup(name: string): Promise<void> {
+    const group = this.group(name);
+    if (group.shards) return;
+    group.shards = [];
+    for (const key of group.keys) {
+      let encoded: string;
+      let entries: Entry[];
+      try {
+        encoded = (await this.storage.get(key)) ?? '';
+        entries = decodeValue(encoded, shardSchema);
+      } catch {
+        this.damaged.add(name);
+        continue;
+      }
+      const shard = this.addShard(name, key, encoded.length);
+      for (const entry of entries) {
+        const other = this.get(entryKey(entry));
+        if (!other || supersedes(entry, other)) this.place(entry, shard);
+        else shard.stale = true;
+      }
+    }
+  }
+
+  private addShard(group: string, key: string, chars: number): Shard {
+    const shard: Shard = {
+      key,
+      group,
+      chars,
+      entries: new Map(),
+      stale: false,
+    };
+    this.group(group).keys.add(key);
+    this.group(group).shards?.push(shard);
+    return shard;
+  }
+
+  private shardWithRoom(
+    name: string,
+    hasRoom: (shard: Shard) => boolean
+  ): Shard {
+    const { keys, shards } = this.group(name);
+    const roomy = shards?.find(hasRoom);
+    if (roomy) return roomy;
+    let part = 0;
+    while (keys.has(`journal/${name}/${part}`)) part += 1;
+    return this.addShard(name, `journal/${name}/${part}`, 0);
+  }
+
+  private async save(shard: Shard, puts: Entry[]): Promise<void> {
+    const next = new Map(shard.entries);
+    for (const entry of puts) next.set(entryKey(entry), entry);
+    const encoded = encodeValue([...next.values()]);
+    await this.storage.set(shard.key, encoded);
+    shard.chars = encoded.length;
+    shard.stale = false;
+    for (const entry of puts) this.place(entry, shard);
+  }
+
+  private place(entry: Entry, shard: Shard): void {
+    const key = entryKey(entry);
+    const home = this.homes.get(key);
+    const previous = home?.entries.get(key);
+    if (home && home !== shard) {
+      home.entries.delete(key);
+      home.stale = true;
+    }
+    shard.entries.set(key, entry);
+    this.homes.set(key, shard);
+    this.onEntry(entry, previous);
+  }
+}

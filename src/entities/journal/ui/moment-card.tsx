@@ -1,0 +1,68 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatDuration } from '@/shared/lib/format';
+import { preview } from '@/shared/lib/text';
+import { LinkCard } from '@/shared/ui/card';
+import { Icon } from '@/shared/ui/icon';
+import { Text } from '@/shared/ui/text';
+import { timeLabel } from '../lib/date-labels';
+import { peopleIn, wordsOf } from '../lib/moment';
+import type { Moment } from '../lib/schemas';
+import { useJournal } from '../model/this-journal';
+import { KIND_ICONS } from './icons';
+import { MarkerBadge } from './marker-badge';
+import { MediaThumbnail } from './media-thumbnail';
+import { MomentContext } from './moment-context';
+
+const PREVIEW_CHARACTERS = 280;
+const THUMBNAILS = 3;
+
+export const MomentCard = memo(function MomentCard({
+  moment,
+}: {
+  moment: Moment;
+}): ReactNode {
+  const { t } = useTranslation();
+  const people = useJournal((state) => state.people);
+  const words = preview(wordsOf(moment), PREVIEW_CHARACTERS);
+  const pictures = moment.media.filter(({ type }) => type !== 'audio');
+  const seconds = moment.media.find(
+    ({ type }) => type === 'audio'
+  )?.durationSec;
+  const facts = [
+    timeLabel(moment.createdAt, t),
+    seconds ? formatDuration(seconds) : '',
+    pictures.length > THUMBNAILS ? `+${pictures.length - THUMBNAILS}` : '',
+  ];
+  return (
+    <LinkCard href={`/moment/${moment.id}`}>
+      <View className="flex-row flex-wrap items-center gap-sm">
+        <View role="img" aria-label={t(`journal.kind.${moment.kind}`)}>
+          <Icon name={KIND_ICONS[moment.kind]} size={16} color="action" />
+        </View>
+        <Text variant="small" className="grow text-muted">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+        <MarkerBadge marker={moment.marker} />
+      </View>
+      {pictures.length > 0 && (
+        <View className="flex-row gap-xs">
+          {pictures.slice(0, THUMBNAILS).map((media) => (
+            <MediaThumbnail
+              key={media.id}
+              media={media}
+              className={
+                pictures.length === 1
+                  ? 'h-[180px] flex-1 wide:h-[300px]'
+                  : 'h-[104px] flex-1 wide:h-[200px]'
+              }
+            />
+          ))}
+        </View>
+      )}
+      {words ? <Text>{words}</Text> : null}
+      <MomentContext moment={moment} people={peopleIn(moment, people)} />
+    </LinkCard>
+  );
+});
