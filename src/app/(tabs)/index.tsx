@@ -1,0 +1,1 @@
+export { ThisWeekPage as default } from '@/pages/this-week';

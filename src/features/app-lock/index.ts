@@ -1,0 +1,7 @@
+export function armLock(): void {}
+export function LockScreen(): null {
+  return null;
+}
+export function LockSetting(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LinkHandler(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+export function ArchiveSettings(_props: {
+  beforeExport: () => Promise<void>;
+}): null {
+  return null;
+}

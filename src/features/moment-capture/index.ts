@@ -1,0 +1,4 @@
+export async function recoverCaptures(): Promise<void> {}
+export function CaptureNotice(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+export async function drainInbox(): Promise<void> {}
+export function InboxNotice(): null {
+  return null;
+}

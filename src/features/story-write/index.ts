@@ -1,0 +1,3 @@
+export function FinishLastWeekCard(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export { ThisWeekPage } from './ui/this-week-page';

@@ -1,0 +1,2 @@
+export { AppProviders } from './ui/app-providers';
+export { LaunchGate } from './ui/launch-gate';

@@ -1,0 +1,1 @@
+export { MomentList } from './ui/moment-list';

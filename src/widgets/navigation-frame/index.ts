@@ -1,0 +1,2 @@
+export { NavigationFrame } from './ui/navigation-frame';
+export { TabFrame } from './ui/tab-frame';
