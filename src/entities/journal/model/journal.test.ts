@@ -1,0 +1,178 @@
+import fc from 'fast-check';
+import { aMedia } from '@test/records';
+import { momentsOf, TestPhone } from '@test/test-phone';
+import { finished, withText } from '../lib/story-state';
+import type { Journal } from './journal';
+
+const MONDAY = '2027-01-04T10:00:00+01:00';
+const SUNDAY = '2027-01-03T10:00:00+01:00';
+const person = (name: string, isPartner = false) => ({
+  name,
+  nicknames: [],
+  isPartner,
+});
+const notesOf = (journal: Journal) =>
+  momentsOf(journal)
+    .map(({ note }) => note)
+    .sort();
+
+test('a failed write changes nothing, and the same id saves only once', async () => {
+  const phone = new TestPhone();
+  const journal = await phone.start();
+  phone.power.failOnceAfter(0);
+  await expect(journal.addMoment({ id: 'a', note: 'one' })).rejects.toThrow(
+    'ENOSPC'
+  );
+  expect(notesOf(journal)).toEqual([]);
+  await Promise.all(
+    [1, 2].map(() => journal.addMoment({ id: 'a', note: 'one' }))
+  );
+  expect(notesOf(await phone.start())).toEqual(['one']);
+});
+
+test('a damaged shard is never written over, and its week still takes moments', async () => {
+  const phone = new TestPhone();
+  phone.storage.values.set('journal/2027-W01/0', '{"format":1,"val');
+  await (await phone.start()).addMoment({ note: 'new', createdAt: MONDAY });
+  const journal = await phone.start();
+  expect(phone.storage.values.get('journal/2027-W01/0')).toBe(
+    '{"format":1,"val'
+  );
+  expect(journal.store.getState().damaged).toEqual(['2027-W01']);
+  expect(notesOf(journal)).toEqual(['new']);
+});
+
+test('no value passes 1 MB, however full the week', async () => {
+  const phone = new TestPhone();
+  const batch = Array.from({ length: 200 }, () => ({
+    note: '語'.repeat(5000),
+    createdAt: MONDAY,
+  }));
+  await (await phone.start()).addMoments(batch);
+  for (const value of phone.storage.values.values()) {
+    expect(Buffer.byteLength(value)).toBeLessThan(1_000_000);
+  }
+  expect(momentsOf(await phone.open())).toHaveLength(200);
+});
+
+test('a Sunday is in the first screen when weeks start on Sunday', async () => {
+  const phone = new TestPhone();
+  await (await phone.start()).addMoment({ note: 'rest', createdAt: SUNDAY });
+  expect(notesOf(await phone.open())).toEqual([]);
+  phone.weekStart = 'sun';
+  const journal = await phone.open();
+  expect([...journal.store.getState().weeks.keys()]).toEqual(['2027-W01']);
+  journal.setWeekStart('mon');
+  expect([...journal.store.getState().weeks.keys()]).toEqual(['2026-W53']);
+});
+
+describe.each([
+  [
+    'edit',
+    (journal: Journal) => journal.editMoment('a', { note: 'after' }),
+    ['after', 'other'],
+  ],
+  [
+    'move',
+    (journal: Journal) =>
+      journal.editMoment('a', { note: 'after', createdAt: SUNDAY }),
+    ['after', 'other'],
+  ],
+  ['delete', (journal: Journal) => journal.deleteMoment('a'), ['other']],
+])('a kill during %s', (_, act, after) => {
+  test.each([0, 1, 2])(
+    'after %i steps loses and doubles nothing',
+    async (steps) => {
+      const phone = new TestPhone();
+      const journal = await phone.start();
+      phone.files.files.set('media/p.jpg', new Uint8Array(3));
+      await journal.addMoments([
+        {
+          id: 'a',
+          note: 'before',
+          createdAt: MONDAY,
+          media: [aMedia({ id: 'p', momentId: 'a' })],
+        },
+        { id: 'b', note: 'other', createdAt: MONDAY },
+      ]);
+      phone.power.killAfter(steps);
+      const acknowledged = await act(journal).then(
+        () => true,
+        () => false
+      );
+      const restarted = await phone.start();
+      expect(notesOf(restarted)).toEqual(
+        acknowledged ? after : ['before', 'other']
+      );
+      for (const { localPath } of momentsOf(restarted).flatMap(
+        ({ media }) => media
+      )) {
+        expect(phone.files.files.has(localPath)).toBe(true);
+      }
+      expect([...phone.storage.values.values()].join().includes('before')).toBe(
+        !acknowledged
+      );
+    }
+  );
+});
+
+test('no other edit changes who is tagged', async () => {
+  const edits: ((journal: Journal, step: number) => Promise<unknown>)[] = [
+    (journal) => journal.editMoment('a', { marker: 'best' }),
+    (journal) => journal.editMoment('a', { createdAt: SUNDAY }),
+    (journal) => journal.editMoment('a', { createdAt: MONDAY, note: 'alone' }),
+    (journal, step) =>
+      journal.editMoment('a', {
+        media: [aMedia({ id: `m${step}`, momentId: 'a' })],
+      }),
+    (journal) => journal.deleteMoment('b'),
+    (journal) => journal.addMoment({ note: 'more', personIds: ['other'] }),
+    (journal) => journal.savePerson(person('Luis', true)),
+  ];
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.constantFrom(...edits)), async (sequence) => {
+      const phone = new TestPhone();
+      const journal = await phone.start();
+      const personIds = [await journal.savePerson(person('Ana'))];
+      await journal.addMoments([
+        { id: 'a', personIds },
+        { id: 'b', personIds },
+      ]);
+      for (const [step, edit] of sequence.entries()) await edit(journal, step);
+      expect((await phone.start()).moment('a')?.personIds).toEqual(personIds);
+    })
+  );
+});
+
+test('there is one partner at a time', async () => {
+  const journal = await new TestPhone().start();
+  await journal.savePerson(person('Ana', true));
+  await journal.savePerson(person('Sam', true));
+  const people = [...journal.store.getState().people.values()];
+  expect(
+    people.filter(({ isPartner }) => isPartner).map(({ name }) => name)
+  ).toEqual(['Sam']);
+});
+
+test('limits count characters and say how many must go', async () => {
+  const journal = await new TestPhone().start();
+  await journal.addMoment({ note: '🎉'.repeat(5000) });
+  await expect(
+    journal.addMoment({ note: '🎉'.repeat(5002) })
+  ).rejects.toMatchObject({ values: { count: 2 } });
+  await expect(journal.addMoment({ note: ' ' })).rejects.toThrow(
+    'journal.emptyMoment'
+  );
+});
+
+test('a story goes from draft to written, stays written, and clears', async () => {
+  const journal = await new TestPhone().start();
+  const states = [];
+  for (const text of ['', 'a', null, 'b', ' ']) {
+    await journal.editStory('2027-W01', (story) =>
+      text === null ? finished(story) : withText(story, text)
+    );
+    states.push(journal.store.getState().stories.get('2027-W01')?.state);
+  }
+  expect(states).toEqual([undefined, 'draft', 'written', 'written', 'empty']);
+});
