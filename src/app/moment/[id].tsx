@@ -1,0 +1,1 @@
+export { MomentPage as default } from '@/pages/moment';
