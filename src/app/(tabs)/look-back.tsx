@@ -1,0 +1,1 @@
+export { LookBackPage as default } from '@/pages/look-back';

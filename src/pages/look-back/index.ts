@@ -1,0 +1,2 @@
+export { LookBackPage } from './ui/look-back-page';
+export { PeriodPage } from './ui/period-page';
