@@ -1,0 +1,54 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { excerptOf, type Hit } from '@/features/journal-search';
+import { LinkArea } from '@/shared/ui/card';
+import { Text } from '@/shared/ui/text';
+
+interface Props {
+  href: Href;
+  leading: ReactNode;
+  title: string;
+  hits: Hit[];
+  needle: string;
+}
+
+export function ResultRow({
+  href,
+  leading,
+  title,
+  hits,
+  needle,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <LinkArea
+      href={href}
+      className="mx-lg flex-row gap-md border-b border-hairline py-md"
+    >
+      <View className="h-touch w-touch items-center justify-center rounded-full bg-surface">
+        {leading}
+      </View>
+      <View className="flex-1 gap-xs">
+        <Text variant="label">{title}</Text>
+        {hits.map(({ field, text }, index) => {
+          const [before, match, after] = excerptOf(text, needle);
+          return (
+            <Text key={index}>
+              <Text
+                variant="small"
+                className="text-muted"
+              >{`${t(`search.field.${field}`)} · `}</Text>
+              {before}
+              <Text variant="strong" className="bg-action-tint text-on-tint">
+                {match}
+              </Text>
+              {after}
+            </Text>
+          );
+        })}
+      </View>
+    </LinkArea>
+  );
+}
