@@ -1,7 +1,3 @@
-export function armLock(): void {}
-export function LockScreen(): null {
-  return null;
-}
-export function LockSetting(): null {
-  return null;
-}
+export { armLock } from './model/this-lock';
+export { LockScreen } from './ui/lock-screen';
+export { LockSetting } from './ui/lock-setting';
