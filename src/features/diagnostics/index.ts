@@ -1,10 +1,3 @@
-export function startDiagnostics(): void {}
-export function DiagnosticsSettings(): null {
-  return null;
-}
-export function CrashScreen(_props: {
-  error: Error;
-  retry: () => Promise<void>;
-}): null {
-  return null;
-}
+export { startDiagnostics } from './model/this-reporter';
+export { CrashScreen } from './ui/crash-screen';
+export { DiagnosticsSettings } from './ui/diagnostics-settings';
