@@ -1,4 +1,8 @@
-export async function recoverCaptures(): Promise<void> {}
-export function CaptureNotice(): null {
-  return null;
-}
+export { nearbyLabel } from './lib/nearby-label';
+export { announceSaved } from './model/announce-saved';
+export type { Capture } from './model/capture';
+export { recoverCaptures } from './model/recover';
+export { transcribeMoment } from './model/transcribe-moment';
+export { useCapture } from './model/use-capture';
+export { useRecording } from './model/use-recording';
+export { CaptureNotice } from './ui/capture-notice';

@@ -1,0 +1,1 @@
+export { CapturePhotoPage as default } from '@/pages/capture-photo';

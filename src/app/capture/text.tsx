@@ -1,0 +1,1 @@
+export { CaptureTextPage as default } from '@/pages/capture-text';

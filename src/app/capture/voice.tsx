@@ -1,0 +1,1 @@
+export { CaptureVoicePage as default } from '@/pages/capture-voice';

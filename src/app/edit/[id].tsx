@@ -1,0 +1,1 @@
+export { CaptureEditPage as default } from '@/pages/capture-edit';

@@ -1,0 +1,1 @@
+export { CaptureEditPage } from './ui/capture-edit-page';

@@ -1,0 +1,1 @@
+export { CapturePhotoPage } from './ui/capture-photo-page';

@@ -1,0 +1,1 @@
+export { CaptureTextPage } from './ui/capture-text-page';

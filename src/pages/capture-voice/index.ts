@@ -1,0 +1,1 @@
+export { CaptureVoicePage } from './ui/capture-voice-page';

@@ -1,0 +1,5 @@
+import { Linking, Platform } from 'react-native';
+
+/** Null in a browser, whose settings a page cannot open. */
+export const openPermissionSettings: (() => Promise<void>) | null =
+  Platform.OS === 'web' ? null : () => Linking.openSettings();

@@ -1,0 +1,2 @@
+export { MomentComposer } from './ui/moment-composer';
+export { PermissionNotice } from './ui/permission-notice';
