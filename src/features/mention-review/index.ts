@@ -1,9 +1,2 @@
-export function PendingReviewsCard(): null {
-  return null;
-}
-export function MentionReviewSheet(_props: {
-  momentId: string;
-  onClose: () => void;
-}): null {
-  return null;
-}
+export { MentionReviewSheet } from './ui/mention-review-sheet';
+export { PendingReviewsCard } from './ui/pending-reviews-card';

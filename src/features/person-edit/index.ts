@@ -1,8 +1,1 @@
-export function PersonFormSheet(_props: {
-  personId?: string;
-  initialName?: string;
-  onSaved?: (personId: string) => void;
-  onClose: () => void;
-}): null {
-  return null;
-}
+export { PersonFormSheet } from './ui/person-form-sheet';

@@ -43,3 +43,22 @@ export function needsMentionReview(
   const { certain, ambiguous, unknown } = openMentions(moment, people);
   return certain.length + ambiguous.length + unknown.length > 0;
 }
+
+/** The fields after the user tags some people and turns others down. */
+export function withTagChoices(
+  moment: Reviewed,
+  tagged: string[],
+  dismissed: string[]
+): Pick<Moment, 'personIds' | 'dismissedPersonIds'> {
+  return {
+    personIds: [
+      ...new Set([
+        ...moment.personIds.filter((id) => !dismissed.includes(id)),
+        ...tagged,
+      ]),
+    ],
+    dismissedPersonIds: [
+      ...new Set([...moment.dismissedPersonIds, ...dismissed]),
+    ].filter((id) => !tagged.includes(id)),
+  };
+}

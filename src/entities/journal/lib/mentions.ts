@@ -1,3 +1,4 @@
+import { fold } from '@/shared/lib/text';
 import {
   continuesName,
   isCapitalised,
@@ -36,6 +37,20 @@ function phrasesOf({ name, nicknames, isPartner }: Named): string[] {
   const don = /^don$/i.test(parts[0] ?? '') ? ['Don'] : [];
   const partnerTerms = isPartner ? words.PARTNER_TERMS : [];
   return [name, firstName ?? '', ...don, ...nicknames, ...partnerTerms];
+}
+
+/** A quick test that passes every text that names the person, and few others. */
+export function sieveFor(person: Named): (text: string) => boolean {
+  const clues = phrasesOf(person).flatMap((phrase) =>
+    tokenise(phrase)
+      .flatMap(({ key }) => fold(key).split("'"))
+      .sort((a, b) => b.length - a.length)
+      .slice(0, 1)
+  );
+  return (text) => {
+    const folded = fold(text);
+    return clues.some((clue) => folded.includes(clue));
+  };
 }
 
 const indexes = new WeakMap<readonly Named[], PhraseIndex>();

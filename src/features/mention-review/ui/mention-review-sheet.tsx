@@ -1,0 +1,130 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { journal, useMoment, usePeopleList } from '@/entities/journal';
+import { openMentions } from '@/entities/journal/lib/mention-review';
+import { wordsOf } from '@/entities/journal/lib/moment';
+import type { Person } from '@/entities/journal/lib/schemas';
+import { preview } from '@/shared/lib/text';
+import { useAction } from '@/shared/lib/use-action';
+import { Button } from '@/shared/ui/button';
+import { Card } from '@/shared/ui/card';
+import { CheckRow } from '@/shared/ui/check-row';
+import { ErrorNotice } from '@/shared/ui/notice';
+import { Sheet } from '@/shared/ui/sheet';
+import { Text } from '@/shared/ui/text';
+import { saveReview } from '../model/save-review';
+import { NamesakePicker } from './namesake-picker';
+import { Question } from './question';
+
+const SNIPPET_CHARACTERS = 160;
+
+interface Props {
+  /** A moment that is already saved, so closing loses nothing. */
+  momentId: string;
+  onClose: () => void;
+}
+
+export function MentionReviewSheet({ momentId, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const moment = useMoment(momentId);
+  const people = usePeopleList();
+  const { run, busy, error } = useAction();
+  const [ticks, setTicks] = useState<Record<string, boolean>>({});
+  const [picks, setPicks] = useState<Record<string, string | null>>({});
+  const [accepted, setAccepted] = useState<string[]>([]);
+
+  if (!moment) {
+    return (
+      <Sheet title={t('mentions.title')} onClose={onClose}>
+        <Text>{t('journal.momentGone')}</Text>
+      </Sheet>
+    );
+  }
+
+  const { certain, doubtful, ambiguous, unknown } = openMentions(
+    moment,
+    people
+  );
+  const preTagged = [...new Set([...moment.personIds, ...certain])];
+  const isTicked = (id: string): boolean => ticks[id] ?? preTagged.includes(id);
+  const among = (ids: string[]): Person[] =>
+    people.filter(({ id }) => ids.includes(id));
+
+  async function confirm(): Promise<void> {
+    const review = {
+      tagged: [
+        ...[...preTagged, ...doubtful].filter(isTicked),
+        ...ambiguous.flatMap((group) => picks[group.join()] ?? []),
+      ],
+      // An unticked doubtful match stays on offer on the person's page.
+      dismissed: [
+        ...preTagged.filter((id) => !isTicked(id)),
+        ...ambiguous.filter((group) => picks[group.join()] === null).flat(),
+      ],
+      newNames: unknown.filter((name) => accepted.includes(name)),
+      declinedNames: unknown.filter((name) => !accepted.includes(name)),
+    };
+    if (await run(() => saveReview(journal, momentId, review))) onClose();
+  }
+
+  const personRow = ({ id, name, nicknames }: Person): ReactNode => (
+    <CheckRow
+      key={id}
+      label={name}
+      hint={nicknames.join(', ')}
+      checked={isTicked(id)}
+      onPress={() => setTicks({ ...ticks, [id]: !isTicked(id) })}
+    />
+  );
+
+  return (
+    <Sheet
+      title={t('mentions.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorNotice message={error} />
+          <Button label={t('common.confirm')} busy={busy} onPress={confirm} />
+        </>
+      }
+    >
+      <Card>
+        <Text>{preview(wordsOf(moment), SNIPPET_CHARACTERS)}</Text>
+        <Text variant="small" className="text-muted">
+          {t('mentions.saved')}
+        </Text>
+      </Card>
+      <Question title={t('mentions.tagged')}>
+        {among(preTagged).map(personRow)}
+      </Question>
+      {ambiguous.map((group) => (
+        <NamesakePicker
+          key={group.join()}
+          namesakes={among(group)}
+          picked={picks[group.join()]}
+          onPick={(id) => setPicks({ ...picks, [group.join()]: id })}
+        />
+      ))}
+      <Question title={t('mentions.newNames')}>
+        {unknown.map((name) => (
+          <CheckRow
+            key={name}
+            label={name}
+            hint={t('mentions.addAsPerson')}
+            checked={accepted.includes(name)}
+            onPress={() =>
+              setAccepted(
+                accepted.includes(name)
+                  ? accepted.filter((other) => other !== name)
+                  : [...accepted, name]
+              )
+            }
+          />
+        ))}
+      </Question>
+      <Question title={t('mentions.maybe')}>
+        {among(doubtful).map(personRow)}
+      </Question>
+    </Sheet>
+  );
+}

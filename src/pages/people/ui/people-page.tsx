@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useJournal, usePeopleList } from '@/entities/journal';
+import { standings } from '@/entities/journal/lib/people-stats';
+import { PersonFormSheet } from '@/features/person-edit';
+import { spacing } from '@/shared/config/tokens';
+import { Button } from '@/shared/ui/button';
+import { EmptyState, Loading } from '@/shared/ui/placeholder';
+import { Screen } from '@/shared/ui/screen';
+import { Text } from '@/shared/ui/text';
+import { StandingRow } from './standing-row';
+
+const TOP_PEOPLE = 5;
+const FOOT = { paddingBottom: spacing.lg };
+const FREE_SCROLL = { disabled: true };
+
+export function PeoplePage(): ReactNode {
+  const { t } = useTranslation();
+  const weeks = useJournal((state) => state.weeks);
+  const loaded = useJournal((state) => state.loaded);
+  const people = usePeopleList();
+  const [adding, setAdding] = useState(false);
+  const rows = useMemo(
+    () => (loaded ? standings(weeks, people) : []),
+    [loaded, weeks, people]
+  );
+  const topCount = rows
+    .slice(0, TOP_PEOPLE)
+    .filter((row) => row.weeks > 0).length;
+  const headings = new Map([
+    [topCount, t('people.others')],
+    [0, t(topCount > 0 ? 'people.top' : 'people.all')],
+  ]);
+  return (
+    <Screen
+      tab
+      title={t('home.tabs.people')}
+      actions={
+        <Button
+          compact
+          look="tinted"
+          icon="user-plus"
+          className="mr-sm max-w-[60%]"
+          label={t('people.add')}
+          onPress={() => setAdding(true)}
+        />
+      }
+    >
+      <FlashList
+        data={rows}
+        keyExtractor={({ person }) => person.id}
+        contentContainerStyle={FOOT}
+        maintainVisibleContentPosition={FREE_SCROLL}
+        ListEmptyComponent={
+          loaded ? (
+            <EmptyState
+              icon="users"
+              title={t('people.emptyTitle')}
+              message={t('people.emptyBody')}
+            />
+          ) : (
+            <Loading />
+          )
+        }
+        renderItem={({ item, index }) => (
+          <View>
+            {headings.has(index) && (
+              <Text
+                role="heading"
+                variant="label"
+                className="px-lg pb-xs pt-lg text-muted"
+              >
+                {headings.get(index)}
+              </Text>
+            )}
+            <StandingRow {...item} />
+          </View>
+        )}
+      />
+      {adding && <PersonFormSheet onClose={() => setAdding(false)} />}
+    </Screen>
+  );
+}
