@@ -1,5 +1,1 @@
-export function ArchiveSettings(_props: {
-  beforeExport: () => Promise<void>;
-}): null {
-  return null;
-}
+export { ArchiveSettings } from './ui/archive-settings';
