@@ -26,7 +26,7 @@ export function AudioPlayer({
   const { t } = useTranslation();
   const player = useAudioPlayer(uri);
   const { playing, currentTime, duration } = useAudioPlayerStatus(player);
-  usePauseWhenHidden(player);
+  usePauseWhenHidden(player, playing);
   // A browser's recording does not state its length.
   const length =
     Number.isFinite(duration) && duration > 0 ? duration : (seconds ?? 0);

@@ -1,3 +1,4 @@
+import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,7 +10,8 @@ const INLINE_ONLY = { enable: false };
 
 export function VideoPlayer({ uri }: { uri: string }): ReactNode {
   const player = useVideoPlayer(uri);
-  usePauseWhenHidden(player);
+  const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: false });
+  usePauseWhenHidden(player, isPlaying);
   return (
     <View className="overflow-hidden rounded-card bg-surface">
       <VideoView
