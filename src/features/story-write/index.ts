@@ -1,3 +1,2 @@
-export function FinishLastWeekCard(): null {
-  return null;
-}
+export { FinishLastWeekCard } from './ui/finish-last-week-card';
+export { WeekStoryScreen } from './ui/week-story';

@@ -1,0 +1,1 @@
+export { WeekStoryPage as default } from '@/pages/week-story';

@@ -1,0 +1,127 @@
+import { LIMITS } from '@/entities/journal/lib/limits';
+import type { Moment, WeekStory } from '@/entities/journal/lib/schemas';
+import { withText } from '@/entities/journal/lib/story-state';
+import { Failure } from '@/shared/lib/failure';
+import { countCharacters } from '@/shared/lib/text';
+import {
+  DRAFT_CHARACTERS,
+  draftOf,
+  SHORTEST_EXCERPT,
+  type Week,
+} from './draft';
+import { excerptOf, headingOf, wordsOrKind, type Voice } from './phrases';
+
+export interface Insertion {
+  story: WeekStory;
+  cursor: number;
+}
+
+const roomAfter = (text: string): number =>
+  LIMITS.storyCharacters - countCharacters(text);
+const union = (a: string[], b: string[]): string[] => [
+  ...new Set([...a, ...b]),
+];
+
+/** Starts the story from the week, or appends what has not been offered. */
+export function withDraft(story: WeekStory, week: Week): Insertion {
+  const isFirst = story.text === '';
+  const opening = week.voice.t('story.draft.opening');
+  const gap = story.text.endsWith('\n\n')
+    ? ''
+    : story.text.endsWith('\n')
+      ? '\n'
+      : '\n\n';
+  const before = isFirst ? `${opening}\n\n\n` : story.text + gap;
+  const room = isFirst
+    ? DRAFT_CHARACTERS - countCharacters(before)
+    : Math.min(DRAFT_CHARACTERS, roomAfter(before));
+  const fresh = {
+    ...week,
+    moments: week.moments.filter(
+      ({ id }) => !story.offeredMomentIds.includes(id)
+    ),
+  };
+  const earlier = week.moments.filter(({ id }) =>
+    story.knownMomentIds.includes(id)
+  );
+  const draft = draftOf(fresh, room, earlier);
+  if (!draft.text) {
+    const wouldAdd = draftOf(fresh, DRAFT_CHARACTERS, earlier).text !== '';
+    throw new Failure(wouldAdd ? 'story.noRoom' : 'story.nothingToAdd');
+  }
+  const text = before + draft.text;
+  return {
+    story: {
+      ...withText(story, text),
+      offeredMomentIds: union(story.offeredMomentIds, draft.includedIds),
+      knownMomentIds: union(
+        story.knownMomentIds,
+        week.moments.map(({ id }) => id).sort()
+      ),
+    },
+    cursor: isFirst ? opening.length + 1 : text.length,
+  };
+}
+
+/** Puts one moment's words at the cursor, replacing nothing. */
+export function withMoment(
+  story: WeekStory,
+  moment: Moment,
+  at: number,
+  voice: Voice
+): Insertion {
+  const before = story.text.slice(0, at);
+  const after = story.text.slice(at);
+  const words = wordsOrKind(moment, voice);
+  const startsLine = before === '' || before.endsWith('\n');
+  const space = /\s$/.test(before) ? '' : ' ';
+  const lead = startsLine
+    ? `${headingOf(moment.createdAt, moment.marker, voice)} `
+    : space;
+  const tail = /^\S/.test(after) ? ' ' : '';
+  const room = roomAfter(story.text + lead + tail);
+  if (room < Math.min(SHORTEST_EXCERPT, countCharacters(words) + 1))
+    throw new Failure('story.noRoom');
+  const upToCursor = before + lead + excerptOf(words, room) + tail;
+  return {
+    story: {
+      ...withText(story, upToCursor + after),
+      offeredMomentIds: union(story.offeredMomentIds, [moment.id]),
+    },
+    cursor: upToCursor.length,
+  };
+}
+
+const ONE_WEEK = ['01', '02', '03', '04', '05', '06', '07'].map(
+  (day) => `2024-01-${day}`
+);
+
+function draftHeadings(voice: Voice): string[] {
+  return [
+    voice.t('story.draft.people'),
+    voice.t('story.draft.places'),
+    ...ONE_WEEK.flatMap((day) =>
+      (['none', 'best', 'hardest'] as const).map((marker) =>
+        headingOf(day, marker, voice)
+      )
+    ),
+  ];
+}
+
+/** Drops the opening line if only a gap lies between it and the draft. */
+export function withoutUnansweredOpening(
+  text: string,
+  voices: Voice[]
+): string {
+  for (const voice of voices) {
+    const opening = voice.t('story.draft.opening');
+    if (!text.startsWith(opening)) continue;
+    const beneath = text.slice(opening.length);
+    const rest = beneath.trimStart();
+    const draftFollows =
+      /^\s*\n\s*\n/.test(beneath) &&
+      draftHeadings(voice).some((heading) => rest.startsWith(heading));
+    if (!rest || draftFollows) return rest;
+  }
+  return text;
+}

@@ -1,0 +1,1 @@
+export { WeekStoryPage } from './ui/week-story-page';
