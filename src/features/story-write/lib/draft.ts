@@ -88,9 +88,13 @@ function shareRoom(quotes: Quote[], spare: () => number): void {
   for (const quote of quotes) quote.excerpt = '';
 
   const groups = byPriority(quotes);
+  const days = new Set<string>();
   for (const group of groups) {
     for (const quote of group) {
-      quote.excerpt = excerptOf(quote.words, SHORTEST_EXCERPT);
+      // A day's later turns are not worth a fragment.
+      const least = days.has(quote.heading) ? PLAIN_EXCERPT : SHORTEST_EXCERPT;
+      days.add(quote.heading);
+      quote.excerpt = excerptOf(quote.words, least);
       if (spare() < 0) quote.excerpt = '';
     }
     const placed = group.filter(({ excerpt }) => excerpt);

@@ -49,6 +49,8 @@ export function wordsOrKind(moment: Moment, { t }: Voice): string {
 
 const UNPUNCTUATED = /[\p{L}\p{N}][\u0300-\u036F]*["”»)]?$/u;
 const SENTENCE_END = /[.!?…。！？]["'”’»)]*$/u;
+// Its full stop ends no sentence, so an excerpt must not stop there.
+const ENDS_IN_TITLE = /\s(Mrs?|Ms|Dra?|Sra?|Srta|St|Prof)\.$/;
 const ENDS_IN_LINK = /https?:\/\/\S+$/;
 
 export function withFullStop(text: string): string {
@@ -66,5 +68,6 @@ export function excerptOf(words: string, max: number): string {
     .replace(/\s+/g, ' ');
   if (cutIndex(line, max) === line.length) return line;
   const start = line.slice(0, cutIndex(line, max - 1)).trimEnd();
+  if (ENDS_IN_TITLE.test(start)) return start.replace(ENDS_IN_TITLE, '…');
   return SENTENCE_END.test(start) ? start : `${start.replace(/[,;:]+$/, '')}…`;
 }
