@@ -36,7 +36,7 @@ export const EVERYDAY: ReadonlySet<string> = new Set([
     marco marcos prado rio vega sierra nube brisa vida niña niño nena
     nene chico chica gordo gorda flaco flaca leo lea dan di ve ven vera sale
     ira era ama mia mio tomas lia cata mate al el la lo le mi tu su
-    ha da abril mayo junio julio agosto domingo`),
+    ha da ella abril mayo junio julio agosto domingo`),
 ]);
 
 export const WITH = words('with con');

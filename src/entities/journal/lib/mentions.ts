@@ -28,11 +28,15 @@ interface Phrase {
 /** By first word, longest first. */
 type PhraseIndex = Map<string, Phrase[]>;
 
+const isFunctionWord = (key: string): boolean =>
+  words.NOT_NAMES.has(key) && !words.CALENDAR.has(key) && key !== 'ella';
+
 function phrasesOf({ name, nicknames, isPartner }: Named): string[] {
   const parts = name.trim().split(/\s+/);
-  const firstName = parts.find(
-    (part) => !words.TITLES.has(tokenise(part)[0]?.key ?? '')
-  );
+  const firstName = parts.find((part) => {
+    const key = tokenise(part)[0]?.key ?? '';
+    return !words.TITLES.has(key) && !isFunctionWord(key);
+  });
   // Don is a title in "Don Pedro" but a first name in "Don Draper".
   const don = /^don$/i.test(parts[0] ?? '') ? ['Don'] : [];
   const partnerTerms = isPartner ? words.PARTNER_TERMS : [];
@@ -103,10 +107,12 @@ function showsPerson(tokens: Token[], at: number, listed: boolean): boolean {
   const after = joinedKey(tokens, at + 1);
   if (!isCapitalised(token) || isShouted(token)) {
     const isPlainWord =
-      words.NOUNS_AFTER_WITH.has(token.key) ||
-      (words.NOT_NAMES.has(token.key) && !words.CALENDAR.has(token.key));
+      words.NOUNS_AFTER_WITH.has(token.key) || isFunctionWord(token.key);
     return words.WITH.has(before) && !isPlainWord;
   }
+  // "The Rose" is a pub, and "Don Pedro" is Pedro.
+  if (before === 'the') return false;
+  if (token.key === 'don' && after && mayBeName(tokens[at + 1])) return false;
   if (
     listed ||
     words.VERBS_BEFORE_PERSON.has(before) ||
@@ -123,6 +129,13 @@ function showsPerson(tokens: Token[], at: number, listed: boolean): boolean {
 
 const mayBeName = (token: Token | undefined): boolean =>
   !!token && isCapitalised(token) && !words.NOT_NAMES.has(token.key);
+
+/** "Jean" in "Jean-Paul". */
+const isHalfOfName = (tokens: Token[], at: number): boolean =>
+  [at, at + 1].some(
+    (i) =>
+      tokens[i]?.gap === '-' && mayBeName(tokens[i]) && mayBeName(tokens[i - 1])
+  );
 
 /** How many words of a new name start at `at`. */
 function newNameLength(
@@ -172,8 +185,8 @@ export function findMentions(text: string, people: readonly Named[]): Mentions {
     if (phrase) {
       const isDoubtful =
         length === 1 &&
-        words.EVERYDAY.has(token.key) &&
-        !showsPerson(tokens, at, listed);
+        (isHalfOfName(tokens, at) ||
+          (words.EVERYDAY.has(token.key) && !showsPerson(tokens, at, listed)));
       if (isDoubtful) phrase.ids.forEach((id) => doubtful.add(id));
       else if (phrase.ids.length === 1) certain.add(phrase.ids.join());
       else ambiguous.set(phrase.ids.join(), [...phrase.ids]);
