@@ -1,14 +1,4 @@
-export async function applyPendingSync(): Promise<void> {}
-export function startSync(): void {}
-export function SyncSettings(): null {
-  return null;
-}
-export function SyncNotice(): null {
-  return null;
-}
-export function KeptTexts(_props: {
-  kind: 'moment' | 'story';
-  id: string;
-}): null {
-  return null;
-}
+export { applyPendingSync, startSync } from './model/session';
+export { KeptTexts } from './ui/kept-texts';
+export { SyncNotice } from './ui/restart-banner';
+export { SyncSettings } from './ui/sync-settings';
