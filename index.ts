@@ -1,1 +1,4 @@
 import 'expo-router/entry';
+import { registerWidgetTask } from './src/shared/device/home-widgets';
+
+registerWidgetTask();

@@ -1,3 +1,2 @@
-export function LinkHandler(): null {
-  return null;
-}
+export { receiveSystemLink } from './model/waiting-links';
+export { LinkHandler } from './ui/link-handler';

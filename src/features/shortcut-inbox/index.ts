@@ -1,4 +1,2 @@
-export async function drainInbox(): Promise<void> {}
-export function InboxNotice(): null {
-  return null;
-}
+export { drainInbox } from './model/inbox';
+export { InboxNotice } from './ui/inbox-notice';

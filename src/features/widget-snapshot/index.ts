@@ -1,1 +1,1 @@
-export function startWidgetSnapshots(): void {}
+export { startWidgetSnapshots } from './model/publisher';

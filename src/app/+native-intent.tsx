@@ -1,0 +1,1 @@
+export { receiveSystemLink as redirectSystemPath } from '@/features/capture-links';

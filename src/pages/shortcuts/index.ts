@@ -1,0 +1,1 @@
+export { ShortcutsPage } from './ui/shortcuts-page';

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+import { SCHEME } from '../config/native';
+import type { CaptureKind } from '../lib/navigation';
+import { storedValue } from '../lib/stored-value';
+import { createTaskQueue } from '../lib/task-queue';
+import { newId } from './ids';
+import { storage } from './storage';
+
+const stored = storedValue(storage, 'link-key', z.string());
+const inTurn = createTaskQueue();
+
+/** The secret by which our own widgets' links may start the microphone or camera. */
+export const linkKey = create<string | null>(() => null);
+
+async function renew(): Promise<void> {
+  const key = newId();
+  await stored.write(key);
+  linkKey.setState(key);
+}
+
+export function loadLinkKey(): Promise<void> {
+  return inTurn(async () => {
+    const key = await stored.read();
+    if (key) linkKey.setState(key);
+    else await renew();
+  });
+}
+
+/** A key works once, since a restart delivers the opening link again. */
+export function spendLinkKey(key: string): Promise<boolean> {
+  return inTurn(async () => {
+    if (key !== (await stored.read())) return false;
+    await renew();
+    return true;
+  });
+}
+
+export function captureLink(kind: CaptureKind, key: string): string {
+  return `${SCHEME}://capture/${kind}?key=${key}`;
+}

@@ -1,0 +1,7 @@
+import type { SystemShortcuts } from './system-shortcuts.types';
+
+export const systemShortcuts: SystemShortcuts = {
+  guides: ['iphone', 'android'],
+  watch: () => () => {},
+  takeSharedText: () => '',
+};
