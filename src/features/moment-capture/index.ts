@@ -6,3 +6,4 @@ export { transcribeMoment } from './model/transcribe-moment';
 export { useCapture } from './model/use-capture';
 export { useRecording } from './model/use-recording';
 export { CaptureNotice } from './ui/capture-notice';
+export { whenUnlocked } from './model/when-unlocked';

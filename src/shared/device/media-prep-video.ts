@@ -1,7 +1,9 @@
 import { Video } from 'react-native-compressor';
-import type { CapturedFile } from './camera.types';
 
-export async function compressVideo(file: CapturedFile, onProgress: (fraction: number) => void): Promise<CapturedFile> {
-  const uri = await Video.compress(file.uri, { maxSize: 1280 }, onProgress);
-  return uri === file.uri ? file : { ...file, uri, extension: 'mp4' };
+/** Resolves to the address of an MP4 copy, or to `uri` if none was made. */
+export function compressVideo(
+  uri: string,
+  onProgress: (fraction: number) => void
+): Promise<string> {
+  return Video.compress(uri, { maxSize: 1280 }, onProgress);
 }

@@ -1,6 +1,4 @@
-import type { CapturedFile } from './camera.types';
-
 /** The compressor is native, so a browser keeps the original. */
-export async function compressVideo(file: CapturedFile): Promise<CapturedFile> {
-  return file;
+export async function compressVideo(uri: string): Promise<string> {
+  return uri;
 }

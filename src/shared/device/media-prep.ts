@@ -1,6 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { CapturedFile } from './camera.types';
-import { compressVideo } from './media-prep-video';
 
 const LONGEST_SIDE = 2048;
 
@@ -9,16 +8,21 @@ async function shrinkPhoto(file: CapturedFile): Promise<CapturedFile> {
   let image = await ImageManipulator.manipulate(file.uri).renderAsync();
   if (Math.max(image.width, image.height) > LONGEST_SIDE) {
     image = await ImageManipulator.manipulate(file.uri)
-      .resize(image.width > image.height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE })
+      .resize(
+        image.width > image.height
+          ? { width: LONGEST_SIDE }
+          : { height: LONGEST_SIDE }
+      )
       .renderAsync();
   }
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  const { uri } = await image.saveAsync({
+    format: SaveFormat.JPEG,
+    compress: 0.8,
+  });
   return { ...file, uri, extension: 'jpg' };
 }
 
-/** A smaller copy, or the original if none can be made. */
-export async function prepareMedia(file: CapturedFile, onProgress: (fraction: number) => void): Promise<CapturedFile> {
-  if (file.type === 'audio') return file;
-  const smaller = file.type === 'photo' ? shrinkPhoto(file) : compressVideo(file, onProgress);
-  return smaller.catch(() => file);
+/** A photo's smaller copy, or the file as it is if none can be made. */
+export async function prepareMedia(file: CapturedFile): Promise<CapturedFile> {
+  return file.type === 'photo' ? shrinkPhoto(file).catch(() => file) : file;
 }

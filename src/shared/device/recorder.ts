@@ -1,4 +1,7 @@
-import { requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
+import {
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+} from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Failure } from '../lib/failure';
 import type { CapturedFile } from './camera.types';
@@ -13,9 +16,12 @@ export interface Recording {
   stop(): Promise<CapturedFile>;
 }
 
-/** Null when the microphone is denied. Not a hook, so it outlives its screen. */
-export async function startRecording(): Promise<Recording | null> {
-  if (!(await requestRecordingPermissionsAsync()).granted) return null;
+export async function askForMicrophone(): Promise<boolean> {
+  return (await requestRecordingPermissionsAsync()).granted;
+}
+
+/** Not a hook, so that a recording can be stored after its screen has gone. */
+export async function startRecording(): Promise<Recording> {
   await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
   const recorder = createRecorder();
   await recorder.prepareToRecordAsync();
@@ -24,7 +30,11 @@ export async function startRecording(): Promise<Recording | null> {
 
   let seconds = 0;
   const status: Recording['status'] = () => {
-    const { durationMillis, metering = SILENCE_DB, isRecording } = recorder.getStatus();
+    const {
+      durationMillis,
+      metering = SILENCE_DB,
+      isRecording,
+    } = recorder.getStatus();
     seconds = Math.max(seconds, durationMillis / 1000);
     return { seconds, level: 1 - metering / SILENCE_DB, live: isRecording };
   };
@@ -36,11 +46,19 @@ export async function startRecording(): Promise<Recording | null> {
         await recorder.stop();
       } finally {
         deactivateKeepAwake(AWAKE_TAG).catch(() => undefined);
-        setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }).catch(() => undefined);
+        setAudioModeAsync({
+          allowsRecording: false,
+          playsInSilentMode: true,
+        }).catch(() => undefined);
       }
       const { uri } = recorder;
       if (!uri) throw new Failure('capture.recordingFailed');
-      return { type: 'audio', uri, extension: RECORDING_EXTENSION, durationSec: seconds };
+      return {
+        type: 'audio',
+        uri,
+        extension: RECORDING_EXTENSION,
+        durationSec: seconds,
+      };
     },
   };
 }

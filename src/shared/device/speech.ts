@@ -1,4 +1,7 @@
-import { AudioEncodingAndroid, ExpoSpeechRecognitionModule as recogniser } from 'expo-speech-recognition';
+import {
+  AudioEncodingAndroid,
+  ExpoSpeechRecognitionModule as recogniser,
+} from 'expo-speech-recognition';
 import { Failure } from '../lib/failure';
 import type { Language } from '../lib/i18n';
 import { createTaskQueue } from '../lib/task-queue';
@@ -9,15 +12,24 @@ const inTurn = createTaskQueue();
 
 /** Empty below Android 13; on iOS it relies on our patch of the library. */
 async function onDeviceLocale(language: Language): Promise<string> {
-  const { installedLocales } = await recogniser.getSupportedLocales({}).catch(() => ({ installedLocales: [] as string[] }));
-  const usable = installedLocales.filter((tag) => tag.split(/[-_]/)[0] === language);
+  const { installedLocales } = await recogniser
+    .getSupportedLocales({})
+    .catch(() => ({ installedLocales: [] as string[] }));
+  const usable = installedLocales.filter(
+    (tag) => tag.split(/[-_]/)[0] === language
+  );
   const own = Intl.DateTimeFormat().resolvedOptions().locale;
-  const locale = [own, 'en-US', 'es-ES'].find((tag) => usable.includes(tag)) ?? usable[0];
+  const locale =
+    [own, 'en-US', 'es-ES'].find((tag) => usable.includes(tag)) ?? usable[0];
   if (!locale) throw new Failure('capture.speechUnavailable');
   return locale;
 }
 
-function recognise(uri: string, lang: string, names: string[]): Promise<string> {
+function recognise(
+  uri: string,
+  lang: string,
+  names: string[]
+): Promise<string> {
   return new Promise((resolve, reject) => {
     const parts: string[] = [];
     let failed = false;
@@ -56,12 +68,23 @@ function recognise(uri: string, lang: string, names: string[]): Promise<string> 
       interimResults: true,
       addsPunctuation: true,
       contextualStrings: names.slice(0, 100),
-      audioSource: { uri, audioChannels: 1, sampleRate: 16000, audioEncoding: AudioEncodingAndroid.ENCODING_PCM_16BIT },
+      audioSource: {
+        uri,
+        audioChannels: 1,
+        sampleRate: 16000,
+        audioEncoding: AudioEncodingAndroid.ENCODING_PCM_16BIT,
+      },
     });
   });
 }
 
 /** Rejects, having sent nothing anywhere, unless it can run on the device. */
-export function transcribe(uri: string, language: Language, names: string[]): Promise<string> {
-  return inTurn(async () => recognise(uri, await onDeviceLocale(language), names));
+export function transcribe(
+  uri: string,
+  language: Language,
+  names: string[]
+): Promise<string> {
+  return inTurn(async () =>
+    recognise(uri, await onDeviceLocale(language), names)
+  );
 }

@@ -1,2 +1,3 @@
 export { MomentComposer } from './ui/moment-composer';
 export { PermissionNotice } from './ui/permission-notice';
+export { LanguageChips } from './ui/language-chips';

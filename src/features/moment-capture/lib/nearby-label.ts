@@ -4,13 +4,21 @@ const METRES_PER_DEGREE = 111_195;
 const NEARBY_METRES = 150;
 
 /** The label of the closest earlier place within a short walk. */
-export function nearbyLabel(here: Omit<Place, 'label'>, weeks: Iterable<readonly Moment[]>): string | null {
+export function nearbyLabel(
+  here: Omit<Place, 'label'>,
+  weeks: Iterable<readonly Moment[]>
+): string | null {
   const narrowing = Math.cos((here.lat * Math.PI) / 180);
-  let closest: { label: string | null; metres: number } = { label: null, metres: NEARBY_METRES };
+  let closest: { label: string | null; metres: number } = {
+    label: null,
+    metres: NEARBY_METRES,
+  };
   for (const week of weeks) {
     for (const { place } of week) {
       if (!place?.label.trim()) continue;
-      const metres = METRES_PER_DEGREE * Math.hypot(place.lat - here.lat, (place.lon - here.lon) * narrowing);
+      const metres =
+        METRES_PER_DEGREE *
+        Math.hypot(place.lat - here.lat, (place.lon - here.lon) * narrowing);
       if (metres < closest.metres) closest = { label: place.label, metres };
     }
   }

@@ -5,22 +5,34 @@ import { blankMoment, isEmptyMoment } from '@/entities/journal/lib/moment';
 import type { Media, Moment, Person } from '@/entities/journal/lib/schemas';
 import { localTimestamp } from '@/entities/journal/lib/week';
 import type { CapturedFile } from '@/shared/device/camera.types';
-import { newId } from '@/shared/device/ids';
 import { mediaFiles } from '@/shared/device/media-files';
 import { prepareMedia } from '@/shared/device/media-prep';
 import { Failure } from '@/shared/lib/failure';
+import { currentLanguage, type Language } from '@/shared/lib/i18n';
 import { createTaskQueue } from '@/shared/lib/task-queue';
-import { blankDraft, hasChanges, kindOf, withDraft, type Draft } from '../lib/draft';
+import {
+  blankDraft,
+  hasChanges,
+  kindOf,
+  withDraft,
+  type Draft,
+} from '../lib/draft';
 import { replaceDraft } from './drafts';
+import { moveIn, shrinkStoredVideo } from './media-intake';
 
 const AUTOSAVE_MS = 400;
+const oneVideoAtATime = createTaskQueue();
 
-export const everyone = (): Person[] => [...journal.store.getState().people.values()];
+export const everyone = (): Person[] => [
+  ...journal.store.getState().people.values(),
+];
 
 interface CaptureState {
   draft: Draft;
-  /** Null unless a file is being prepared. */
+  /** Null unless a video is being compressed. */
   progress: number | null;
+  /** Spoken in its recording. */
+  language: Language;
 }
 
 /** One moment being written. Its writes run in order, and outlive the screen. */
@@ -35,7 +47,11 @@ export class Capture {
 
   constructor(draft: Draft) {
     this.id = draft.id;
-    this.store = createStore<CaptureState>(() => ({ draft, progress: null }));
+    this.store = createStore<CaptureState>(() => ({
+      draft,
+      progress: null,
+      language: currentLanguage(),
+    }));
   }
 
   private get draft(): Draft {
@@ -54,13 +70,18 @@ export class Capture {
   attach(files: CapturedFile[]): Promise<void> {
     return this.inTurn(async () => {
       // A camera stopped at the limit overshoots by a fraction of a second.
-      const short = files.filter(({ type, durationSec }) => type !== 'video' || (durationSec ?? 0) < LIMITS.videoSeconds + 1);
+      const short = files.filter(
+        ({ type, durationSec }) =>
+          type !== 'video' || (durationSec ?? 0) < LIMITS.videoSeconds + 1
+      );
       const held = this.preview().media.length + this.waiting.length;
       const fitting = short.slice(0, Math.max(0, LIMITS.mediaPerMoment - held));
       this.waiting.push(...fitting);
       if (fitting.length > 0) await this.write();
-      if (short.length < files.length) throw new Failure('capture.videoTooLong');
-      if (fitting.length < short.length) throw new Failure('journal.tooMuchMedia');
+      if (short.length < files.length)
+        throw new Failure('capture.videoTooLong');
+      if (fitting.length < short.length)
+        throw new Failure('journal.tooMuchMedia');
     });
   }
 
@@ -68,8 +89,12 @@ export class Capture {
     return this.inTurn(async () => {
       if (this.draft.addedMedia.length > 0) await this.write();
       await journal.editMoment(this.id, (moment) => {
-        const next = { ...moment, media: moment.media.filter(({ id }) => id !== mediaId) };
-        if (isEmptyMoment(withDraft(next, this.draft, []))) throw new Failure('capture.lastMedia');
+        const next = {
+          ...moment,
+          media: moment.media.filter(({ id }) => id !== mediaId),
+        };
+        if (isEmptyMoment(withDraft(next, this.draft, [])))
+          throw new Failure('capture.lastMedia');
         return { media: next.media, kind: kindOf(next) };
       });
     });
@@ -82,9 +107,12 @@ export class Capture {
   /** A stored moment takes its changes; an unsaved one stays a draft. */
   leave(): Promise<void> {
     return this.inTurn(async () => {
-      const unwritten = this.draft.stored ? hasChanges(this.draft) : this.draft.addedMedia.length > 0;
+      const unwritten = this.draft.stored
+        ? hasChanges(this.draft)
+        : this.draft.addedMedia.length > 0;
       // What the journal refuses is kept in the draft below.
-      if (unwritten || this.waiting.length > 0) await this.write().catch(() => undefined);
+      if (unwritten || this.waiting.length > 0)
+        await this.write().catch(() => undefined);
       if (this.touched) await this.keepDraft();
     });
   }
@@ -96,13 +124,22 @@ export class Capture {
       await replaceDraft(this.id, null);
       this.waiting = [];
       this.store.setState({ draft: blankDraft(this.id, stored) });
-      for (const { localPath } of addedMedia) await mediaFiles.remove(localPath);
+      for (const { localPath } of addedMedia)
+        await mediaFiles.remove(localPath);
     });
   }
 
   /** The moment as Save would store it. */
-  preview(moment = journal.moment(this.id), draft = this.draft, people = everyone()): Moment {
-    return withDraft(moment ?? blankMoment(this.id, localTimestamp(Date.now())), draft, people);
+  preview(
+    moment = journal.moment(this.id),
+    draft = this.draft,
+    people = everyone()
+  ): Moment {
+    return withDraft(
+      moment ?? blankMoment(this.id, localTimestamp(Date.now())),
+      draft,
+      people
+    );
   }
 
   private change(part: Partial<Draft>): void {
@@ -118,26 +155,23 @@ export class Capture {
 
   private keepDraft(): Promise<void> {
     const { draft } = this;
-    const worthKeeping = draft.stored ? hasChanges(draft) : !isEmptyMoment(this.preview());
+    const worthKeeping = draft.stored
+      ? hasChanges(draft)
+      : !isEmptyMoment(this.preview());
     return replaceDraft(this.id, worthKeeping ? draft : null);
   }
 
-  private async moveIn(original: CapturedFile): Promise<Media> {
-    this.store.setState({ progress: 0 });
-    try {
-      const { uri, type, extension, durationSec } = await prepareMedia(original, (progress) => this.store.setState({ progress }));
-      const id = newId();
-      const localPath = `media/${id}.${extension}`;
-      const bytes = await mediaFiles.adopt(uri, localPath);
-      return { id, momentId: this.id, type, localPath, durationSec, bytes, syncState: 'local', awaitsFile: false };
-    } finally {
-      this.store.setState({ progress: null });
-    }
+  /** Runs after the video is stored, so neither Save nor a kill waits on it. */
+  private async shrink(video: Media): Promise<void> {
+    await shrinkStoredVideo(video, (progress) =>
+      this.store.setState({ progress })
+    ).catch(() => undefined);
+    this.store.setState({ progress: null });
   }
 
   private async write(): Promise<void> {
     for (const file of [...this.waiting]) {
-      const media = await this.moveIn(file);
+      const media = await moveIn(this.id, await prepareMedia(file));
       this.waiting.shift();
       this.change({ addedMedia: [...this.draft.addedMedia, media] });
     }
@@ -152,8 +186,15 @@ export class Capture {
       await journal.addMoment(this.preview());
     }
     // Whatever was typed during the write is still to be saved.
-    const rest = this.draft === draft ? blankDraft(this.id, true) : { ...this.draft, stored: true, addedMedia: [] };
+    const rest =
+      this.draft === draft
+        ? blankDraft(this.id, true)
+        : { ...this.draft, stored: true, addedMedia: [] };
     this.store.setState({ draft: rest });
+    for (const media of draft.addedMedia) {
+      if (media.type === 'video')
+        void oneVideoAtATime(() => this.shrink(media));
+    }
     await this.keepDraft().catch(() => undefined);
   }
 }

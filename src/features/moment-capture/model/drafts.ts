@@ -11,7 +11,9 @@ const inTurn = createTaskQueue();
 /** Drafts that a screen holds, which no other capture may take. */
 export const openDraftIds = new Set<string>();
 
-export const unsavedDrafts = createStore<{ exist: boolean }>(() => ({ exist: false }));
+export const unsavedDrafts = createStore<{ exist: boolean }>(() => ({
+  exist: false,
+}));
 
 function publish(drafts: Draft[]): Draft[] {
   unsavedDrafts.setState({ exist: drafts.some((draft) => !draft.stored) });

@@ -7,7 +7,9 @@ import { openDraftIds, readDrafts, replaceDraft } from './drafts';
 
 /** Finishes what a killed process left: a camera's result, a caption, an edit. */
 export async function recoverCaptures(): Promise<void> {
-  await new Capture(blankDraft(newId(), false)).attach(await takePendingMedia());
+  await new Capture(blankDraft(newId(), false)).attach(
+    await takePendingMedia()
+  );
   for (const draft of await readDrafts()) {
     if (openDraftIds.has(draft.id)) continue;
     if (journal.entry('moment', draft.id)?.record.deleted) {

@@ -24,13 +24,19 @@ async function openDraft({ momentId, text, resume }: Opening): Promise<Draft> {
     return [];
   });
   const found = drafts.find(({ id, stored }) =>
-    momentId ? id === momentId : !stored && !openDraftIds.has(id) && !journal.entry('moment', id)
+    momentId
+      ? id === momentId
+      : !stored && !openDraftIds.has(id) && !journal.entry('moment', id)
   );
   return found ?? blank;
 }
 
 /** Null while its draft is read. */
-export function useCapture({ momentId, text, resume }: Opening = {}): Capture | null {
+export function useCapture({
+  momentId,
+  text,
+  resume,
+}: Opening = {}): Capture | null {
   const [capture, setCapture] = useState<Capture | null>(null);
   useEffect(() => {
     let open = true;

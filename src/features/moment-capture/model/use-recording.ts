@@ -1,12 +1,18 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { LIMITS } from '@/entities/journal/lib/limits';
-import { startRecording, type Recording } from '@/shared/device/recorder';
+import {
+  askForMicrophone,
+  startRecording,
+  type Recording,
+} from '@/shared/device/recorder';
 import { useCurtain } from '@/shared/lib/curtain';
 import { takeAutoStart } from '@/shared/lib/navigation';
 import { useSaveOnLeave } from '@/shared/lib/unfinished-work';
 import { showFailure } from '@/shared/ui/toast';
 import { announceSaved } from './announce-saved';
 import type { Capture } from './capture';
+import { transcribeMoment } from './transcribe-moment';
+import { whenUnlocked } from './when-unlocked';
 
 type Phase = 'idle' | 'denied' | 'failed' | 'recording' | 'saving' | 'stopped';
 
@@ -30,13 +36,18 @@ export function useRecording(capture: Capture): Recorder {
     if (starting.current || active.current) return;
     starting.current = true;
     try {
+      await whenUnlocked();
+      if (!(await askForMicrophone())) return setPhase('denied');
+      // Android's permission prompt closes the lock for a moment.
+      await whenUnlocked();
+      if (!mounted.current) return;
       const recording = await startRecording();
-      if (recording && (!mounted.current || useCurtain.getState().closed)) {
+      if (!mounted.current || useCurtain.getState().closed) {
         await recording.stop();
         return;
       }
       active.current = recording;
-      setPhase(recording ? 'recording' : 'denied');
+      setPhase('recording');
     } catch {
       setPhase('failed');
     } finally {
@@ -53,6 +64,8 @@ export function useRecording(capture: Capture): Recorder {
     if (!file) return setPhase('failed');
     await capture.attach([file]).then(announceSaved, showFailure);
     setPhase('stopped');
+    // With the screen gone, a failure leaves Retry on the edit screen.
+    if (!mounted.current) transcribeMoment(capture).catch(() => undefined);
   }
 
   const begin = useEffectEvent(start);

@@ -13,7 +13,12 @@ export function CaptureNotice(): ReactNode {
   if (!exist) return null;
   return (
     <Notice icon="edit-3" message={t('capture.unsaved')}>
-      <Button compact look="outline" label={t('capture.continue')} onPress={() => openCapture('text')} />
+      <Button
+        compact
+        look="outline"
+        label={t('capture.continue')}
+        onPress={() => openCapture('text')}
+      />
     </Notice>
   );
 }

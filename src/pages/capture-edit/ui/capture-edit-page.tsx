@@ -13,10 +13,15 @@ export function CaptureEditPage(): ReactNode {
   const capture = useCapture({ momentId: id });
   const moment = useMoment(id);
   const loaded = useJournal((state) => state.loaded);
-  if (capture && moment) return <MomentComposer key={capture.id} capture={capture} mode="edit" />;
+  if (capture && moment)
+    return <MomentComposer key={capture.id} capture={capture} mode="edit" />;
   return (
     <Screen title={t('capture.title.edit')}>
-      {loaded && !moment ? <EmptyState icon="trash-2" title={t('journal.momentGone')} /> : <Loading />}
+      {loaded && !moment ? (
+        <EmptyState icon="trash-2" title={t('journal.momentGone')} />
+      ) : (
+        <Loading />
+      )}
     </Screen>
   );
 }

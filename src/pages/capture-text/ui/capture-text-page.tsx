@@ -6,5 +6,7 @@ import { MomentComposer } from '@/widgets/moment-composer';
 export function CaptureTextPage(): ReactNode {
   const { text } = useLocalSearchParams<{ text?: string | string[] }>();
   const capture = useCapture({ text: [text].flat().join(' '), resume: true });
-  return capture && <MomentComposer key={capture.id} capture={capture} mode="text" />;
+  return (
+    capture && <MomentComposer key={capture.id} capture={capture} mode="text" />
+  );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { MediaThumbnail } from '@/entities/journal';
 import { LIMITS } from '@/entities/journal/lib/limits';
-import { announceSaved } from '@/features/moment-capture';
+import { announceSaved, whenUnlocked } from '@/features/moment-capture';
 import { pickMedia } from '@/shared/device/camera';
 import type { MediaSource } from '@/shared/device/camera.types';
 import { explainFailure, Failure } from '@/shared/lib/failure';
@@ -17,7 +17,11 @@ import { ConfirmSheet } from '@/shared/ui/sheet';
 import type { PartProps } from '../model/part-props';
 import { PermissionNotice } from './permission-notice';
 
-const SOURCES = [['photo', 'camera'], ['video', 'video'], ['library', 'image']] as const;
+const SOURCES = [
+  ['photo', 'camera'],
+  ['video', 'video'],
+  ['library', 'image'],
+] as const;
 
 export function MediaPicker({ capture, moment }: PartProps): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +32,8 @@ export function MediaPicker({ capture, moment }: PartProps): ReactNode {
 
   async function add(source: MediaSource): Promise<void> {
     try {
-      if (moment.media.length >= LIMITS.mediaPerMoment) throw new Failure('journal.tooMuchMedia');
+      if (moment.media.length >= LIMITS.mediaPerMoment)
+        throw new Failure('journal.tooMuchMedia');
       const files = await pickMedia(source, LIMITS.videoSeconds).catch(() => {
         throw new Failure('capture.pickFailed');
       });
@@ -44,7 +49,7 @@ export function MediaPicker({ capture, moment }: PartProps): ReactNode {
 
   const openCamera = useEffectEvent(() => add('photo'));
   useEffect(() => {
-    if (takeAutoStart('photo')) queueMicrotask(() => void openCamera());
+    if (takeAutoStart('photo')) void whenUnlocked().then(() => openCamera());
   }, []);
 
   return (
@@ -54,21 +59,40 @@ export function MediaPicker({ capture, moment }: PartProps): ReactNode {
           {moment.media.map((media, index) => (
             <View key={media.id}>
               <MediaThumbnail media={media} className="h-[104px] w-[104px]" />
-              <IconButton icon="x" label={t('capture.removeItem', { number: index + 1 })} className="absolute right-0 top-0 border border-hairline bg-page" onPress={() => setRemoving(media.id)} />
+              <IconButton
+                icon="x"
+                label={t('capture.removeItem', { number: index + 1 })}
+                className="absolute right-0 top-0 border border-hairline bg-page"
+                onPress={() => setRemoving(media.id)}
+              />
             </View>
           ))}
         </View>
       )}
-      {progress !== null && <ProgressBar label={t('capture.preparing')} fraction={progress} />}
+      {progress !== null && (
+        <ProgressBar label={t('capture.preparing')} fraction={progress} />
+      )}
       <View className="flex-row gap-sm">
         {SOURCES.map(([source, icon]) => (
-          <MediaWell key={source} icon={icon} label={t(`capture.source.${source}`)} className="flex-1" onPress={() => void add(source)} />
+          <MediaWell
+            key={source}
+            icon={icon}
+            label={t(`capture.source.${source}`)}
+            className="flex-1"
+            onPress={() => void add(source)}
+          />
         ))}
       </View>
       {denied && <PermissionNotice denied="camera" />}
       <ErrorNotice message={error} />
       {removing && (
-        <ConfirmSheet title={t('capture.removeTitle')} message={t('capture.cannotUndo')} label={t('capture.remove')} onConfirm={() => capture.removeMedia(removing)} onClose={() => setRemoving(null)} />
+        <ConfirmSheet
+          title={t('capture.removeTitle')}
+          message={t('capture.cannotUndo')}
+          label={t('capture.remove')}
+          onConfirm={() => capture.removeMedia(removing)}
+          onClose={() => setRemoving(null)}
+        />
       )}
     </View>
   );

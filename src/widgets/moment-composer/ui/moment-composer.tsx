@@ -32,9 +32,14 @@ export function MomentComposer({ capture, mode }: Props): ReactNode {
   const draft = useStore(capture.store, (state) => state.draft);
   const stored = useMoment(capture.id);
   const people = usePeopleList();
-  const moment = useMemo(() => capture.preview(stored, draft, people), [capture, stored, draft, people]);
+  const moment = useMemo(
+    () => capture.preview(stored, draft, people),
+    [capture, stored, draft, people]
+  );
   const { run, busy, error } = useAction();
-  const [step, setStep] = useState<'form' | 'discard' | 'review' | 'done'>('form');
+  const [step, setStep] = useState<'form' | 'discard' | 'review' | 'done'>(
+    'form'
+  );
   useSaveOnLeave(() => capture.leave());
 
   function close(): void {
@@ -52,32 +57,78 @@ export function MomentComposer({ capture, mode }: Props): ReactNode {
   }
 
   const parts = { capture, moment };
-  const isSpoken = moment.transcript !== null || moment.media.some(({ type }) => type === 'audio');
+  const isSpoken =
+    moment.transcript !== null ||
+    moment.media.some(({ type }) => type === 'audio');
   return (
     <Screen
       title={t(`capture.title.${mode}`)}
-      subtitle={stored && mode !== 'edit' && moment.media.length > 0 ? t('capture.inJournal') : undefined}
-      actions={mode !== 'edit' && !isEmptyMoment(moment) && <Button compact look="plain" label={t('capture.discard')} onPress={() => setStep('discard')} />}
+      subtitle={
+        stored && mode !== 'edit' && moment.media.length > 0
+          ? t('capture.inJournal')
+          : undefined
+      }
+      actions={
+        mode !== 'edit' &&
+        !isEmptyMoment(moment) && (
+          <Button
+            compact
+            look="plain"
+            label={t('capture.discard')}
+            onPress={() => setStep('discard')}
+          />
+        )
+      }
       footer={
         <>
           <ErrorNotice message={error} />
-          <Button label={t('common.save')} busy={busy} disabled={step !== 'form'} onPress={save} />
+          <Button
+            label={t('common.save')}
+            busy={busy}
+            disabled={step !== 'form'}
+            onPress={save}
+          />
         </>
       }
     >
       <ScreenScroll>
         {mode === 'photo' && <MediaPicker {...parts} />}
-        {isSpoken && <TranscriptField {...parts} startsNow={mode === 'voice' && draft.stored} />}
-        <Field multiline hideLabel={!isSpoken} label={t('capture.note')} placeholder={t(mode === 'photo' ? 'capture.captionPrompt' : 'capture.notePrompt')} autoFocus={mode === 'text'} className={isSpoken ? undefined : 'min-h-[128px]'} limit={LIMITS.noteCharacters} value={moment.note} onChangeText={(note) => capture.set({ note })} />
+        {isSpoken && (
+          <TranscriptField
+            {...parts}
+            startsNow={mode === 'voice' && draft.stored}
+          />
+        )}
+        <Field
+          multiline
+          hideLabel={!isSpoken}
+          label={t('capture.note')}
+          placeholder={t(
+            mode === 'photo' ? 'capture.captionPrompt' : 'capture.notePrompt'
+          )}
+          autoFocus={mode === 'text'}
+          className={isSpoken ? undefined : 'min-h-[128px]'}
+          limit={LIMITS.noteCharacters}
+          value={moment.note}
+          onChangeText={(note) => capture.set({ note })}
+        />
         <PeopleChips {...parts} />
         {mode === 'edit' && <MediaPicker {...parts} />}
         <ContextChips {...parts} />
         <PlaceField {...parts} />
         {(mode === 'text' || mode === 'voice') && <MediaPicker {...parts} />}
       </ScreenScroll>
-      {step === 'review' && <MentionReviewSheet momentId={capture.id} onClose={close} />}
+      {step === 'review' && (
+        <MentionReviewSheet momentId={capture.id} onClose={close} />
+      )}
       {step === 'discard' && (
-        <ConfirmSheet title={t('capture.discardTitle')} message={t('capture.cannotUndo')} label={t('capture.discardMoment')} onConfirm={() => capture.discard().then(goBack)} onClose={() => setStep('form')} />
+        <ConfirmSheet
+          title={t('capture.discardTitle')}
+          message={t('capture.cannotUndo')}
+          label={t('capture.discardMoment')}
+          onConfirm={() => capture.discard().then(goBack)}
+          onClose={() => setStep('form')}
+        />
       )}
     </Screen>
   );

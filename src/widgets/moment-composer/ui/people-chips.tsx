@@ -18,25 +18,55 @@ export function PeopleChips({ capture, moment }: PartProps): ReactNode {
   const [showAll, setShowAll] = useState(false);
   const [adding, setAdding] = useState(false);
   const recentFirst = useMemo(() => {
-    const recent = [...weeks.keys()].sort().reverse().slice(0, RECENT_WEEKS)
+    const recent = [...weeks.keys()]
+      .sort()
+      .reverse()
+      .slice(0, RECENT_WEEKS)
       .flatMap((key) => weeks.get(key) ?? [])
       .flatMap((each) => peopleIn(each, people));
     return [...new Set([...recent, ...people.values()])];
   }, [weeks, people]);
-  const shown = new Set([...(showAll ? recentFirst : recentFirst.slice(0, OFFERED)), ...peopleIn(moment, people)]);
+  const shown = new Set([
+    ...(showAll ? recentFirst : recentFirst.slice(0, OFFERED)),
+    ...peopleIn(moment, people),
+  ]);
 
   return (
     <View>
       <ChipGroup title={t('capture.people')}>
         {[...shown].map(({ id, name, nicknames: [nickname] }) => {
           const tagged = moment.personIds.includes(id);
-          const hasNamesake = everyone.some((other) => other.name === name && other.id !== id);
-          return <Chip key={id} label={hasNamesake && nickname ? `${name} (${nickname})` : name} selected={tagged} onPress={() => capture.tag(id, !tagged)} />;
+          const hasNamesake = everyone.some(
+            (other) => other.name === name && other.id !== id
+          );
+          return (
+            <Chip
+              key={id}
+              label={hasNamesake && nickname ? `${name} (${nickname})` : name}
+              selected={tagged}
+              onPress={() => capture.tag(id, !tagged)}
+            />
+          );
         })}
-        {shown.size < people.size && <Chip icon="users" label={t('capture.everyone')} onPress={() => setShowAll(true)} />}
-        <Chip icon="user-plus" label={t('capture.newPerson')} onPress={() => setAdding(true)} />
+        {shown.size < people.size && (
+          <Chip
+            icon="users"
+            label={t('capture.everyone')}
+            onPress={() => setShowAll(true)}
+          />
+        )}
+        <Chip
+          icon="user-plus"
+          label={t('capture.newPerson')}
+          onPress={() => setAdding(true)}
+        />
       </ChipGroup>
-      {adding && <PersonFormSheet onSaved={(id) => capture.tag(id, true)} onClose={() => setAdding(false)} />}
+      {adding && (
+        <PersonFormSheet
+          onSaved={(id) => capture.tag(id, true)}
+          onClose={() => setAdding(false)}
+        />
+      )}
     </View>
   );
 }

@@ -4,11 +4,22 @@ import { openPermissionSettings } from '@/shared/device/permission-settings';
 import { Button } from '@/shared/ui/button';
 import { Notice } from '@/shared/ui/notice';
 
-export function PermissionNotice({ denied }: { denied: 'microphone' | 'camera' | 'location' }): ReactNode {
+export function PermissionNotice({
+  denied,
+}: {
+  denied: 'microphone' | 'camera' | 'location';
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <Notice message={t(`capture.denied.${denied}`)}>
-      {openPermissionSettings && <Button compact look="outline" label={t('common.openSettings')} onPress={openPermissionSettings} />}
+      {openPermissionSettings && (
+        <Button
+          compact
+          look="outline"
+          label={t('common.openSettings')}
+          onPress={openPermissionSettings}
+        />
+      )}
     </Notice>
   );
 }

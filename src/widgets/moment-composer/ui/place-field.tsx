@@ -10,9 +10,14 @@ import { Notice } from '@/shared/ui/notice';
 import type { PartProps } from '../model/part-props';
 import { PermissionNotice } from './permission-notice';
 
-export function PlaceField({ capture, moment: { place } }: PartProps): ReactNode {
+export function PlaceField({
+  capture,
+  moment: { place },
+}: PartProps): ReactNode {
   const { t } = useTranslation();
-  const [phase, setPhase] = useState<'idle' | 'locating' | 'denied' | 'failed'>('idle');
+  const [phase, setPhase] = useState<'idle' | 'locating' | 'denied' | 'failed'>(
+    'idle'
+  );
   const [offer, setOffer] = useState<string | null>(null);
   const locating = phase === 'locating';
 
@@ -42,10 +47,27 @@ export function PlaceField({ capture, moment: { place } }: PartProps): ReactNode
   return (
     <View className="gap-sm">
       <ChipGroup title={t('capture.place')}>
-        <Chip icon="map-pin" label={t(locating ? 'capture.locating' : 'capture.location')} selected={locating || place !== null} onPress={toggle} />
-        {place && !place.label && offer ? <Chip icon="plus" label={offer} onPress={() => capture.set({ place: { ...place, label: offer } })} /> : null}
+        <Chip
+          icon="map-pin"
+          label={t(locating ? 'capture.locating' : 'capture.location')}
+          selected={locating || place !== null}
+          onPress={toggle}
+        />
+        {place && !place.label && offer ? (
+          <Chip
+            icon="plus"
+            label={offer}
+            onPress={() => capture.set({ place: { ...place, label: offer } })}
+          />
+        ) : null}
       </ChipGroup>
-      {place && <Field label={t('capture.placeName')} value={place.label} onChangeText={(label) => capture.set({ place: { ...place, label } })} />}
+      {place && (
+        <Field
+          label={t('capture.placeName')}
+          value={place.label}
+          onChangeText={(label) => capture.set({ place: { ...place, label } })}
+        />
+      )}
       {phase === 'denied' && <PermissionNotice denied="location" />}
       {phase === 'failed' && <Notice message={t('capture.locationFailed')} />}
     </View>
