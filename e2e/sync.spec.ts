@@ -76,6 +76,27 @@ test('acceptance 10: sync starts and stops only at a launch, and a second phone 
     'media/voice.webm': readFileSync(RECORDING),
   });
 
+  // Refused after it has worked: sync stays on, and waits for Retry.
+  await app.page.route(`${couch.origin}/**`, (route) =>
+    route.continue({
+      headers: {
+        ...route.request().headers(),
+        authorization: `Basic ${btoa('me:old')}`,
+      },
+    })
+  );
+  await app.page.clock.fastForward('02:00');
+  await expect(app.text('Cloud not available')).toBeVisible();
+  requests = 0;
+  await app.foreground();
+  await app.page.clock.fastForward('05:00');
+  expect((await app.stored()).settings.syncEnabled).toBe(true);
+  expect(requests).toBe(0);
+  await app.page.unrouteAll();
+  await app.tap('Retry');
+  await expect.poll(() => requests).toBeGreaterThan(2);
+  await expect(app.text('Cloud not available')).toBeHidden();
+
   await flip(app);
   await expect(app.text(/Sync is still running/)).toBeVisible();
   await checkScreen(app.page, 'sync-stopping');
