@@ -8,6 +8,7 @@ import { needsMentionReview } from '@/entities/journal/lib/mention-review';
 import { isEmptyMoment } from '@/entities/journal/lib/moment';
 import { MentionReviewSheet } from '@/features/mention-review';
 import { announceSaved, type Capture } from '@/features/moment-capture';
+import { classes } from '@/shared/lib/classes';
 import { goBack } from '@/shared/lib/navigation';
 import { useSaveOnLeave } from '@/shared/lib/unfinished-work';
 import { useAction } from '@/shared/lib/use-action';
@@ -107,7 +108,10 @@ export function MomentComposer({ capture, mode }: Props): ReactNode {
             mode === 'photo' ? 'capture.captionPrompt' : 'capture.notePrompt'
           )}
           autoFocus={mode === 'text'}
-          className={isSpoken ? undefined : 'min-h-[128px]'}
+          className={classes(
+            'web:placeholder-shown:text-muted',
+            !isSpoken && 'min-h-[128px]'
+          )}
           limit={LIMITS.noteCharacters}
           value={moment.note}
           onChangeText={(note) => capture.set({ note })}
