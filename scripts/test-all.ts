@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { ensureChromium } from './lib/chromium';
+import { ensureCouchDb } from './lib/couchdb';
 
 const SUITES = [
   ['Lint', 'npm run lint'],
@@ -17,6 +18,7 @@ const SUITES = [
 const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 ensureChromium();
+ensureCouchDb();
 
 const failed = SUITES.filter(([name, command]) => {
   console.log(`\n== ${name}`);

@@ -1,3 +1,4 @@
+import { isSame } from '@/shared/lib/is-same';
 import type { Kind, Records } from './entry';
 import type { KeptText, Moment, Person, WeekStory } from './schemas';
 
@@ -11,9 +12,6 @@ interface Sides<R> {
   winner: R;
   loser: R;
 }
-
-const isSame = (a: unknown, b: unknown): boolean =>
-  JSON.stringify(a) === JSON.stringify(b);
 
 /** By `updatedAt`, with ties broken by device. */
 export function isLater(a: AnyRecord, b: AnyRecord): boolean {

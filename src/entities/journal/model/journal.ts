@@ -1,4 +1,5 @@
 import { Failure } from '@/shared/lib/failure';
+import { isSame } from '@/shared/lib/is-same';
 import { localChange, stampAfter, type EntryOf } from '../lib/entry';
 import {
   blankMoment,
@@ -23,9 +24,6 @@ export type MomentFields = Partial<
 export type NewMoment = MomentFields & { id?: string };
 /** A function sees the moment as it is at the instant of writing. */
 export type MomentEdit = MomentFields | ((moment: Moment) => MomentFields);
-
-const isSame = (a: unknown, b: unknown): boolean =>
-  JSON.stringify(a) === JSON.stringify(b);
 
 /** What a user can do to the journal. Each call resolves once it is on disk. */
 export class Journal extends Ledger {

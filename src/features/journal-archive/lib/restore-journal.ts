@@ -8,6 +8,7 @@ import {
 } from '@/entities/journal/lib/entry';
 import { mergeRecords } from '@/entities/journal/lib/merge';
 import type { Media, Moment } from '@/entities/journal/lib/schemas';
+import { isSame } from '@/shared/lib/is-same';
 import {
   requireSpace,
   stopIfCancelled,
@@ -26,9 +27,6 @@ export interface RestoreReport {
   /** Media files that are neither in the export nor on this device. */
   missing: number;
 }
-
-const isSame = (a: unknown, b: unknown): boolean =>
-  JSON.stringify(a) === JSON.stringify(b);
 
 /** The stored entry itself when the export's record adds nothing to it. */
 function merged<K extends Kind>(
