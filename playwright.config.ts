@@ -7,7 +7,7 @@ export default defineConfig({
   globalSetup: './e2e/support/serve-build.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
