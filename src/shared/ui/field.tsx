@@ -67,7 +67,7 @@ export function Field({
         textAlignVertical={input.multiline ? 'top' : 'center'}
         {...input}
         className={classes(
-          'min-h-5xl rounded-card border bg-surface px-lg py-md font-regular text-16 text-ink web:outline-none',
+          'min-h-5xl rounded-card border bg-surface px-lg py-md font-regular text-16 text-ink web:outline-none web:placeholder-shown:text-muted',
           error ? 'border-danger' : 'border-hairline focus:border-action',
           className
         )}
