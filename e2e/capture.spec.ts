@@ -60,6 +60,8 @@ test('acceptance 3: a nickname is tagged, and a link saves nothing', async ({
   await expect
     .poll(() => moments(app))
     .toMatchObject([{ personIds: [enrique.id] }]);
+  await app.page.goto('/person/enrique');
+  await expect(app.link('dinner with Tito')).toBeVisible();
 });
 
 test('acceptance 4: namesakes are asked about', async ({ app }) => {
@@ -157,3 +159,36 @@ for (const { name, theme, language } of LOOKS.slice(0, 2)) {
     await checkScreen(app.page, `capture-${name}`);
   });
 }
+
+test('acceptance 6: a tag outlasts a new photo, a marker and another deletion', async ({
+  app,
+}) => {
+  await app.start({
+    people: [aPerson({ id: 'ana', name: 'Ana' })],
+    moments: [
+      aMoment({ id: 'kept', note: 'Coffee', personIds: ['ana'] }),
+      aMoment({ id: 'other', note: 'Rain' }),
+    ],
+    path: '/edit/kept',
+  });
+  await choose(app, 'Library', [PHOTO]);
+  await expect(app.page.locator('img[src^="blob:"]').last()).toBeVisible();
+  await app.checkbox('Best').click();
+  await app.tap('Save');
+  const kept = {
+    id: 'kept',
+    marker: 'best',
+    personIds: ['ana'],
+    media: [{ type: 'photo' }],
+  };
+  await expect
+    .poll(async () => (await moments(app)).find(({ id }) => id === 'kept'))
+    .toMatchObject(kept);
+  await app.page.goto('/moment/other');
+  await app.tap(/^Delete/);
+  await app.page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Delete/ })
+    .click();
+  await expect.poll(() => moments(app)).toMatchObject([kept]);
+});

@@ -8,12 +8,6 @@ const moments = [
   aMoment({ id: 'private', note: NOTE, createdAt: '2027-01-06T09:00:00.000Z' }),
 ];
 
-// WebAuthn refuses IP addresses.
-test.use({
-  baseURL: async ({ baseURL }, provide) =>
-    provide(baseURL!.replace('127.0.0.1', 'localhost')),
-});
-
 /** Adds a virtual authenticator; the result says whether it knows the user. */
 async function addAuthenticator({ page }: App) {
   const session = await page.context().newCDPSession(page);
@@ -110,4 +104,25 @@ test('Settings says when the lock cannot work and reports go nowhere', async ({
   await expect
     .poll(async () => (await app.stored()).settings)
     .toMatchObject({ diagnosticsOptIn: true, analyticsOptIn: false });
+});
+
+test('a link waits behind the lock, and a capture survives under it', async ({
+  app,
+}) => {
+  const recognise = await addAuthenticator(app);
+  await app.start({ path: '/settings' });
+  await lockSwitch(app).click();
+  await expect(lockSwitch(app)).toBeChecked();
+
+  await recognise(false);
+  await app.page.goto('/capture/text?text=half');
+  await expect(app.text('Still locked')).toBeVisible();
+  await expect(app.field('Note')).toHaveCount(0);
+  await recognise(true);
+  await app.tap('Unlock');
+  await expect(app.field('Note')).toHaveValue('half');
+
+  await app.field('Note').fill('half a thought');
+  await goAway(app, 90);
+  await expect(app.field('Note')).toHaveValue('half a thought');
 });

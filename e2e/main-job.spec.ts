@@ -60,3 +60,19 @@ test('a new user captures a week, writes its story and finds it all after a rest
   await app.tap('Play recording');
   await expect(app.text(/^0:0[1-9] \//)).toBeVisible();
 });
+
+test('a kill 200 ms after going to the background loses none of the story', async ({
+  app,
+  page,
+}) => {
+  await app.start({ path: '/story/2027-W01' });
+  await app.field('Week Story').fill('The last words');
+  await app.background();
+  await page.waitForTimeout(200);
+  const reopened = await page.context().newPage();
+  await page.close();
+  await reopened.goto('/story/2027-W01');
+  await expect(
+    reopened.getByRole('textbox', { name: 'Week Story' })
+  ).toHaveValue('The last words');
+});

@@ -108,7 +108,7 @@ export function MomentComposer({ capture, mode }: Props): ReactNode {
             mode === 'photo' ? 'capture.captionPrompt' : 'capture.notePrompt'
           )}
           autoFocus={mode === 'text'}
-          className={classes('', !isSpoken && 'min-h-[128px]')}
+          className={classes(!isSpoken && 'min-h-[128px]')}
           limit={LIMITS.noteCharacters}
           value={moment.note}
           onChangeText={(note) => capture.set({ note })}
