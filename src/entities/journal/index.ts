@@ -28,4 +28,5 @@ export { MarkerBadge } from './ui/marker-badge';
 export { MediaThumbnail } from './ui/media-thumbnail';
 export { MomentCard } from './ui/moment-card';
 export { MomentContext } from './ui/moment-context';
+export { PersonChips } from './ui/person-chips';
 export { StoryCard } from './ui/story-card';

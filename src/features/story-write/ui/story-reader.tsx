@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -7,11 +6,11 @@ import {
   MomentCard,
   useJournal,
   useWeekMoments,
+  PersonChips,
 } from '@/entities/journal';
 import { Badge } from '@/shared/ui/badge';
 import { Button } from '@/shared/ui/button';
 import { LinkArea } from '@/shared/ui/card';
-import { Chip, ChipGroup } from '@/shared/ui/chip';
 import { Screen, ScreenScroll } from '@/shared/ui/screen';
 import { Text } from '@/shared/ui/text';
 import { peopleSeen } from '../lib/context';
@@ -86,18 +85,7 @@ export function StoryReader({
             />
           </View>
         )}
-        {people.length > 0 && (
-          <ChipGroup title={t('story.people')}>
-            {people.map(({ id, name }) => (
-              <Chip
-                key={id}
-                icon="user"
-                label={name}
-                onPress={() => router.push(`/person/${id}`)}
-              />
-            ))}
-          </ChipGroup>
-        )}
+        <PersonChips title={t('story.people')} people={people} />
         {moments
           .filter(({ marker }) => marker !== 'none')
           .map((moment) => (

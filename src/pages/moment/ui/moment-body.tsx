@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import {
   MARKER_ICONS,
   MomentContext,
   useJournal,
+  PersonChips,
 } from '@/entities/journal';
 import { peopleIn } from '@/entities/journal/lib/moment';
 import type { Marker, Moment } from '@/entities/journal/lib/schemas';
@@ -55,18 +55,7 @@ export function MomentBody({ moment }: { moment: Moment }): ReactNode {
       <MomentContext moment={moment} />
       {moment.place && <PlaceView place={moment.place} />}
       <View className="h-px bg-hairline" />
-      {people.length > 0 && (
-        <ChipGroup title={t('moment.people')}>
-          {people.map(({ id, name }) => (
-            <Chip
-              key={id}
-              icon="user"
-              label={name}
-              onPress={() => router.push(`/person/${id}`)}
-            />
-          ))}
-        </ChipGroup>
-      )}
+      <PersonChips title={t('moment.people')} people={people} />
       <ChipGroup title={t('moment.marker')}>
         {MARKERS.map((marker) => (
           <Chip

@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useJournal, usePeopleList } from '@/entities/journal';
+import { useJournal, usePeopleList, PersonChips } from '@/entities/journal';
 import {
   lastSeenLabel,
   momentsWith,
@@ -12,7 +11,6 @@ import type { Person } from '@/entities/journal/lib/schemas';
 import { untaggedMoments } from '@/entities/journal/lib/untagged';
 import { Avatar } from '@/shared/ui/avatar';
 import { Badge } from '@/shared/ui/badge';
-import { Chip, ChipGroup } from '@/shared/ui/chip';
 import { EmptyState } from '@/shared/ui/placeholder';
 import { Text } from '@/shared/ui/text';
 import { MomentList } from '@/widgets/moment-list';
@@ -59,18 +57,7 @@ export function PersonMoments({ person }: { person: Person }): ReactNode {
           )}
         </View>
       </View>
-      {companions.length > 0 && (
-        <ChipGroup title={t('people.oftenWith')}>
-          {companions.map(({ id, name }) => (
-            <Chip
-              key={id}
-              icon="user"
-              label={name}
-              onPress={() => router.push(`/person/${id}`)}
-            />
-          ))}
-        </ChipGroup>
-      )}
+      <PersonChips title={t('people.oftenWith')} people={companions} />
       <Suggestions
         title={t('people.untagged.likely')}
         personId={person.id}
