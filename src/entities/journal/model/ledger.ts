@@ -158,7 +158,7 @@ export class Ledger {
     this.publish();
     if (written.length === 0) return;
     for (const listener of this.listeners) listener(written);
-    // A file that will not go now is swept at a later launch.
+    // The record is already written, so a file that will not go fails nothing.
     await Promise.allSettled(
       written
         .flatMap(filesDroppedBy)
