@@ -17,11 +17,6 @@ export function onBackground(listener: () => void): Unsubscribe {
   return onState('background', listener);
 }
 
-/** iOS only: a call, a system prompt or the app switcher is in front. */
-export function onInactive(listener: () => void): Unsubscribe {
-  return onState('inactive', listener);
-}
-
 /** A Shortcut or widget can start the process long before anyone opens it. */
 export function whenInForeground(): Promise<void> {
   if (AppState.currentState === 'active') return Promise.resolve();

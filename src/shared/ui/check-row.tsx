@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { classes } from '../lib/classes';
 import { Icon } from './icon';
-import { Text } from './text';
+import { RowWords } from './rows';
 
 interface Props {
   label: string;
@@ -35,14 +35,7 @@ export function CheckRow({
       >
         {checked && <Icon name="check" size={16} color="on-action" />}
       </View>
-      <View className="flex-1">
-        <Text>{label}</Text>
-        {hint ? (
-          <Text variant="small" className="text-muted">
-            {hint}
-          </Text>
-        ) : null}
-      </View>
+      <RowWords label={label} hint={hint} />
     </Pressable>
   );
 }

@@ -22,7 +22,7 @@ interface Words {
   hint?: string;
 }
 
-function RowWords({ label, hint }: Words): ReactNode {
+export function RowWords({ label, hint }: Words): ReactNode {
   return (
     <View className="flex-1">
       <Text>{label}</Text>
