@@ -7,3 +7,7 @@ export function formatDuration(seconds: number): string {
 export function capitalise(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+export function formatCoordinates(place: { lat: number; lon: number }): string {
+  return `${place.lat.toFixed(3)}, ${place.lon.toFixed(3)}`;
+}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatCoordinates } from '@/shared/lib/format';
 import { Icon, type IconName } from '@/shared/ui/icon';
 import { Text } from '@/shared/ui/text';
 import type { Moment, Person } from '../lib/schemas';
@@ -20,10 +21,7 @@ export function MomentContext({ moment, people = [] }: Props): ReactNode {
     facts.push(['users', people.map(({ name }) => name).join(', ')]);
   }
   if (place) {
-    facts.push([
-      'map-pin',
-      place.label || `${place.lat.toFixed(3)}, ${place.lon.toFixed(3)}`,
-    ]);
+    facts.push(['map-pin', place.label || formatCoordinates(place)]);
   }
   if (mood) facts.push([MOOD_ICONS[mood], t(`journal.mood.${mood}`)]);
   if (weather)

@@ -6,6 +6,7 @@ import {
 } from '@/entities/journal/lib/entry';
 import type { SyncDocument } from '@/shared/api/sync-transport';
 import { MAX_VALUE_CHARS } from '@/shared/lib/stored-value';
+import { isSame } from '@/shared/lib/is-same';
 
 const FORMAT = 1;
 /** An entry must have room for a record, its base and a merge of the two. */
@@ -74,8 +75,8 @@ export function sameContent(a: Entry, b: Entry): boolean {
     updatedAt: a.record.updatedAt,
     updatedBy: a.record.updatedBy,
   };
-  return (
-    JSON.stringify(toDocument(a).body) ===
-    JSON.stringify(toDocument({ ...b, record: restamped } as Entry).body)
+  return isSame(
+    toDocument(a).body,
+    toDocument({ ...b, record: restamped } as Entry).body
   );
 }

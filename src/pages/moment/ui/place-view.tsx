@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Place } from '@/entities/journal/lib/schemas';
+import { formatCoordinates } from '@/shared/lib/format';
 import { Button } from '@/shared/ui/button';
 import { PlaceMap } from './place-map';
 
@@ -20,7 +21,7 @@ export function PlaceView({ place }: { place: Place }): ReactNode {
       />
     );
   }
-  const where = `${place.lat.toFixed(3)}, ${place.lon.toFixed(3)}`;
+  const where = formatCoordinates(place);
   return (
     <View
       accessible
